@@ -1,0 +1,3 @@
+export * from './amounts.ts';
+export * from './holding.ts';
+export * from './trade.ts';
