@@ -1,0 +1,3 @@
+export * from './banking.ts';
+export * from './banks.ts';
+export * from './personal.ts';
