@@ -1,0 +1,41 @@
+export {
+  type Account,
+  type Asset,
+  customerAccounts,
+  type DealerAccount,
+  dealerAccounts,
+  type Line,
+  line,
+} from './accounts.ts';
+export { outsideLimits } from './amount-limits.ts';
+export { type Balances, type Holding, lockCustomer, openAccounts, readBalances, readTotals } from './balances.ts';
+export { customerCaller, operatorCaller, systemCaller } from './callers.ts';
+export type { Changes } from './changes.ts';
+export { type BooksReport, type BooksRules, checkBooks } from './check-books.ts';
+export {
+  type Authorise,
+  type Call,
+  type Caller,
+  type Command,
+  type CustomerCaller,
+  type Decision,
+  defineCommand,
+  type Gate,
+  type Guard,
+  loadNothing,
+  type Moment,
+} from './command.ts';
+export { belowMinimum, insufficientFunds, insufficientMetal, requestIdReused, vaultShort } from './refusals.ts';
+export { fromStored } from './requests.ts';
+export { resolveRequest } from './resolve-request.ts';
+export { createRunner, type Runner } from './runner.ts';
+export { requestsPerMinute } from './settings.ts';
+export {
+  ledgerMigrations,
+  type TransactionRow,
+  type TransactionStatus,
+  type TransactionType,
+  transactionStatuses,
+  transactionTypes,
+} from './tables.ts';
+export type { Writes } from './writes.ts';

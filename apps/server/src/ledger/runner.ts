@@ -1,0 +1,107 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { loadBulk } from '../platform/database/bulk.ts';
+import { isPassingFailure, violates } from '../platform/database/errors.ts';
+import type { Platform } from '../platform/platform.ts';
+import { unavailable } from '../platform/refusal.ts';
+import type { Authorise, Caller, Command } from './command.ts';
+import type { AnyCommand, PreparedCall } from './decide-call.ts';
+import { fingerprintOf } from './requests.ts';
+import { BUSY, runBatch } from './run-batch.ts';
+
+/** Calls of one command that may wait. Past it the refusal is immediate, which bounds memory. */
+export const MAX_WAITING = 10_000;
+const MAX_WAIT_MS = 10_000;
+const MAX_ATTEMPTS = 3;
+const RETRY_MS = 50;
+const BUSY_PAUSE_MS = 1;
+
+/** The only writer of balances. */
+export interface Runner {
+  /** Resolves once the change is committed. Rejects with a `Refusal`; after a 503 the same request id is safe to send again. */
+  run<Input, Loaded, Answer>(command: Command<Input, Loaded, Answer>, input: Input, caller: Caller): Promise<Answer>;
+  waiting(): number;
+}
+
+interface Waiting extends PreparedCall {
+  deadline: number;
+  resolve(answer: unknown): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Each command has a lane with one batch in the database at a time. Calls that arrive meanwhile form the next
+ * batch, so batches grow with the load and need no timer.
+ */
+export async function createRunner(platform: Platform, authorise: Authorise): Promise<Runner> {
+  const tools = { platform, authorise, bulk: await loadBulk(platform.db) };
+  const lanes = new Map<AnyCommand, Waiting[]>();
+
+  async function attempt(command: AnyCommand, calls: Waiting[], tries = 1): Promise<unknown[]> {
+    try {
+      // The vault is first read without a lock and guarded by its constraint. A second try locks it, and cannot lose that race.
+      return await runBatch(tools, command, calls as [Waiting], (command.locksTotals ?? false) || tries > 1);
+    } catch (error) {
+      const lostRace = violates(error, 'backed_by_vault') || violates(error, 'requests_pkey');
+      const passing = isPassingFailure(error);
+      if (passing) platform.log.warn({ err: error, command: command.name, tries }, 'batch failed');
+      // A commit whose answer was lost is safe to run again: its calls are replayed from their request ids.
+      if ((lostRace || passing) && tries < MAX_ATTEMPTS) {
+        if (passing) await sleep(RETRY_MS * tries);
+        return attempt(command, calls, tries + 1);
+      }
+      if (passing || calls.length === 1) return calls.map(() => (passing ? unavailable() : error));
+      // The database rejects something in this batch. Halving finds it, and lets the rest through.
+      const half = calls.length >> 1;
+      return [...(await attempt(command, calls.slice(0, half))), ...(await attempt(command, calls.slice(half)))];
+    }
+  }
+
+  async function drain(command: AnyCommand, lane: Waiting[]): Promise<void> {
+    while (lane.length > 0) {
+      // Lets the requests that have already reached the process join this batch.
+      await nextTurn();
+      const now = performance.now();
+      const taken = lane.splice(0, command.batchSize ?? 1);
+      for (const call of taken) if (call.deadline < now) call.reject(unavailable());
+      const calls = taken.filter(({ deadline }) => deadline >= now);
+      if (calls.length === 0) continue;
+
+      const outcomes = await attempt(command, calls);
+      calls.forEach((call, index) => {
+        const outcome = outcomes[index];
+        if (outcome === BUSY) lane.push(call);
+        else if (outcome instanceof Error) call.reject(outcome);
+        else call.resolve(outcome);
+      });
+      if (outcomes.every((outcome) => outcome === BUSY)) await sleep(BUSY_PAUSE_MS);
+    }
+    lanes.delete(command);
+  }
+
+  function run(command: AnyCommand, input: unknown, caller: Caller): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+      const lane = lanes.get(command) ?? [];
+      if (lane.length >= MAX_WAITING) throw unavailable({ maxWaiting: MAX_WAITING });
+      const customers = command.customers?.(input) ?? (caller.kind === 'customer' ? [caller.actorId] : []);
+      const fingerprint = fingerprintOf(command.name, input);
+      lane.push({
+        input,
+        caller,
+        customers,
+        userId: customers[0] ?? '',
+        fingerprint,
+        deadline: performance.now() + MAX_WAIT_MS,
+        resolve,
+        reject,
+      });
+      if (lanes.has(command)) return;
+      lanes.set(command, lane);
+      void drain(command, lane);
+    });
+  }
+
+  return {
+    run: run as Runner['run'],
+    waiting: () => [...lanes.values()].reduce((count, lane) => count + lane.length, 0),
+  };
+}

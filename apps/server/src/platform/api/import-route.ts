@@ -1,0 +1,88 @@
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { toJson } from '../json.ts';
+import { sendTable, tableFormats } from '../spreadsheets/export-table.ts';
+import {
+  type ImportColumn,
+  type ImportColumns,
+  type ImportedTable,
+  importTable,
+  type Numbered,
+} from '../spreadsheets/import-table.ts';
+import { MAX_IMPORT_MEGABYTES } from '../spreadsheets/read-cells.ts';
+import { wire } from './fields.ts';
+import { type Api, languageOf, type Role, route } from './routes.ts';
+import { fileField, readForm } from './uploads.ts';
+
+const PREVIEW_ROWS = 100;
+const MAX_PROBLEMS = 5_000;
+
+const form = z.object({ file: fileField });
+const answer = z
+  .object({
+    columns: z.array(z.object({ key: z.string(), label: wire.text })),
+    rows: z.array(z.record(z.string(), z.unknown())),
+    rowCount: z.int(),
+    problems: z.array(z.object({ row: z.int(), column: z.string(), code: z.string(), detail: z.string() })),
+    problemCount: z.int(),
+  })
+  .meta({ id: 'Import' });
+
+interface ImportRoute<Row> {
+  url: string;
+  roles: Role[];
+  summary: string;
+  columns: ImportColumns<Row>;
+  /** Rules that span rows or need the database. */
+  check?(table: ImportedTable<Row>): ImportedTable<Row> | Promise<ImportedTable<Row>>;
+  view?(row: Row): object;
+  store(rows: Numbered<Row>[], request: FastifyRequest): Promise<unknown>;
+}
+
+/** An upload with a preview (`?dryRun=true`) and a template. Accepting it takes the good rows. */
+export function importRoute<Row extends object>(
+  api: Api,
+  { url, roles, summary, columns, check, view = (row) => row, store }: ImportRoute<Row>,
+): void {
+  const entries = Object.entries(columns) as [string, ImportColumn<unknown>][];
+
+  api.get(
+    `${url}/template`,
+    route(roles, `A template for: ${summary}`, {
+      querystring: z.object({ format: z.enum(tableFormats).default('xlsx') }),
+    }),
+    (request, reply) => {
+      const language = languageOf(request);
+      const rows = [entries.map(([, { label }]) => label[language]), entries.map(([, { example }]) => example)];
+      return sendTable(reply, 'template', [rows], {
+        format: request.query.format,
+        rightToLeft: language === 'fa',
+        forMachine: true,
+      });
+    },
+  );
+
+  api.post(
+    url,
+    route(
+      roles,
+      summary,
+      { querystring: z.object({ dryRun: z.stringbool().default(false) }), response: { 200: answer } },
+      { form },
+    ),
+    async (request) => {
+      const read = await importTable((await readForm(request, form, MAX_IMPORT_MEGABYTES)).file, columns);
+      const { rows, problems } = check ? await check(read) : read;
+      if (!request.query.dryRun && rows.length > 0) await store(rows, request);
+      return {
+        columns: entries.map(([key, { label }]) => ({ key, label })),
+        rows: JSON.parse(toJson(rows.slice(0, PREVIEW_ROWS).map(({ row: _number, ...values }) => view(values as Row)))),
+        rowCount: rows.length,
+        problems: problems
+          .slice(0, MAX_PROBLEMS)
+          .map(({ text, ...problem }) => ({ ...problem, detail: text[languageOf(request)] })),
+        problemCount: problems.length,
+      };
+    },
+  );
+}

@@ -1,0 +1,15 @@
+import pino from 'pino';
+
+export type Log = pino.Logger;
+
+/** Only these fields of an error are kept: a database error's detail repeats the row, and a provider's may hold a key. */
+function describeError(error: NodeJS.ErrnoException): object {
+  return { type: error.name, code: error.code, message: error.message, stack: error.stack };
+}
+
+export function createLog(level: string): Log {
+  return pino(
+    { level, base: { pid: process.pid }, serializers: { err: describeError } },
+    pino.destination({ sync: false }),
+  );
+}

@@ -1,0 +1,159 @@
+import { languages, type Text } from '@goldsilver/domain/format';
+import { type Parsed, searchKey, understood, unreadable } from '@goldsilver/domain/typing';
+import { invalidRequest } from '../refusal.ts';
+import { HEADER_DEPTH, MAX_IMPORT_ROWS, readCells, tooManyRows } from './read-cells.ts';
+
+export interface ImportColumn<Value> {
+  /** The column answers to its key, to either label, and to any alias, however they are typed. */
+  label: Text;
+  aliases?: string[];
+  parse(text: string): Parsed<Value>;
+  /** What an empty cell means. A column with this can be left out. */
+  blank?: Value;
+  example: string;
+}
+
+export type ImportColumns<Row> = { [Key in keyof Row]: ImportColumn<Row[Key]> };
+export type Numbered<Row> = Row & { row: number };
+
+export interface RowProblem {
+  row: number;
+  column: string;
+  code: string;
+  text: Text;
+}
+
+export interface ImportedTable<Row> {
+  rows: Numbered<Row>[];
+  problems: RowProblem[];
+}
+
+/** A cell that must be one of some words, in either language. */
+export function oneOf<Value extends string>(words: Record<Value, string[]>): (text: string) => Parsed<Value> {
+  const entries = Object.entries(words) as [Value, string[]][];
+  const values = new Map(
+    entries.flatMap(([value, spellings]) => [value, ...spellings].map((word) => [searchKey(word), value] as const)),
+  );
+  const unknown = unreadable(
+    'unknown_value',
+    `Write one of: ${Object.keys(words).join(', ')}.`,
+    `یکی از این‌ها را بنویسید: ${entries.map(([value, [first]]) => first ?? value).join('، ')}.`,
+  );
+  return (text) => {
+    const value = values.get(searchKey(text));
+    return value ? understood(value) : unknown;
+  };
+}
+
+export function textUpTo(maxLength: number): (text: string) => Parsed<string> {
+  return (text) =>
+    text.length <= maxLength
+      ? understood(text)
+      : unreadable('too_long', `At most ${maxLength} characters.`, 'متن بیش از اندازه بلند است.');
+}
+
+function readCell<Value>(column: ImportColumn<Value>, cell: string): Parsed<Value> {
+  if (cell === '')
+    return column.blank === undefined
+      ? unreadable('missing', 'This cell is empty.', 'این خانه خالی است.')
+      : understood(column.blank);
+  if (cell.includes('\ufffd') || cell.includes('\0'))
+    return unreadable(
+      'bad_encoding',
+      'Save the file as CSV UTF-8 or xlsx.',
+      'فایل را با قالب CSV UTF-8 یا xlsx ذخیره کنید.',
+    );
+  return column.parse(cell);
+}
+
+/** Reads a table as people save it. A faulty row is reported by its number and left out. */
+export async function importTable<Row>(bytes: Buffer, definition: ImportColumns<Row>): Promise<ImportedTable<Row>> {
+  const columns = (Object.entries(definition) as [string, ImportColumn<unknown>][]).map(([key, column]) => ({
+    key,
+    column,
+    names: [key, ...languages.map((language) => column.label[language]), ...(column.aliases ?? [])].map(searchKey),
+  }));
+  const placesIn = (cells: string[], names: string[]): number[] =>
+    cells.flatMap((cell, index) => (names.includes(searchKey(cell)) ? [index] : []));
+  const missingFrom = (cells: string[]): typeof columns =>
+    columns.filter(({ column, names }) => column.blank === undefined && placesIn(cells, names).length === 0);
+  const isHeader = (cells: string[]): boolean =>
+    missingFrom(cells).length < missingFrom([]).length && cells.filter(Boolean).length > 1;
+
+  const table = await readCells(bytes, isHeader);
+  const headerAt = table.slice(0, HEADER_DEPTH).findIndex((cells) => missingFrom(cells).length === 0);
+  const header = table[headerAt];
+  if (!header) {
+    const missing = missingFrom(table.slice(0, HEADER_DEPTH).find(isHeader) ?? []);
+    throw invalidRequest('file', {
+      en: `The file has no column named ${missing.map(({ key }) => key).join(', ')}. It must be CSV UTF-8 or xlsx, with a header row.`,
+      fa: `ستون ${missing.map(({ column }) => `«${column.label.fa}»`).join('، ')} در فایل نیست. فایل باید CSV UTF-8 یا xlsx و دارای سطر عنوان باشد.`,
+    });
+  }
+  const placed = columns.map(({ key, column, names }) => {
+    const [place = -1, second] = placesIn(header, names);
+    if (second !== undefined)
+      throw invalidRequest('file', {
+        en: `The file has two ${key} columns.`,
+        fa: `ستون «${column.label.fa}» دو بار در فایل آمده است.`,
+      });
+    return { key, column, place };
+  });
+
+  const result: ImportedTable<Row> = { rows: [], problems: [] };
+  let count = 0;
+  table.forEach((cells, index) => {
+    if (index <= headerAt || cells.every((cell) => cell.trim() === '') || cells.join() === header.join()) return;
+    if (++count > MAX_IMPORT_ROWS) throw tooManyRows();
+    const row: Record<string, unknown> = { row: index + 1 };
+    // An unquoted grouped number spills into the next cells, and would shift every figure after it.
+    if (cells.slice(header.length).some((cell) => cell.trim() !== '')) {
+      result.problems.push({
+        row: index + 1,
+        column: '',
+        code: 'extra_cells',
+        text: { en: 'This row has more cells than the header.', fa: 'خانه‌های این ردیف از سطر عنوان بیشتر است.' },
+      });
+      return;
+    }
+    for (const { key, column, place } of placed) {
+      const parsed = readCell(column, cells[place]?.trim() ?? '');
+      if (!parsed.ok) {
+        result.problems.push({ row: index + 1, column: key, code: parsed.code, text: parsed.text });
+        return;
+      }
+      row[key] = parsed.value;
+    }
+    result.rows.push(row as Numbered<Row>);
+  });
+  return result;
+}
+
+/** Moves the rows that `check` faults among the problems. */
+export function sift<Row>(
+  { rows, problems }: ImportedTable<Row>,
+  check: (row: Numbered<Row>, index: number) => Omit<RowProblem, 'row'> | undefined,
+): ImportedTable<Row> {
+  const faults = rows.map(check);
+  const found = rows.flatMap(({ row }, index) => (faults[index] ? [{ row, ...faults[index] }] : []));
+  return {
+    rows: rows.filter((_row, index) => !faults[index]),
+    problems: [...problems, ...found].sort((a, b) => a.row - b.row),
+  };
+}
+
+/** Keeps the first of the rows that share a key. */
+export function siftRepeats<Row>(
+  table: ImportedTable<Row>,
+  column: string,
+  keyOf: (row: Row) => string,
+): ImportedTable<Row> {
+  const firstRows = new Map<string, number>();
+  return sift(table, (row) => {
+    const first = firstRows.get(keyOf(row));
+    if (first)
+      return { column, code: 'repeated', text: { en: `This repeats row ${first}.`, fa: `تکرار ردیف ${first} است.` } };
+    firstRows.set(keyOf(row), row.row);
+    return undefined;
+  });
+}
