@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { type Environment, readConfig } from '../platform/config.ts';
+import { diskFiles } from '../platform/files/disk-files.ts';
+import { createKeyring } from '../platform/keyring.ts';
+import { createLog } from '../platform/log.ts';
+import type { PlatformParts } from '../platform/platform.ts';
+import { features } from './features.ts';
+import { liveProviders } from './live-providers.ts';
+import type { Assembly } from './start-server.ts';
+
+function requireAll(missing: string[]): void {
+  if (missing.length > 0) throw new Error(`Live mode needs:\n${missing.map((what) => `  - ${what}`).join('\n')}`);
+}
+
+function unset(env: Environment, names: string[]): string[] {
+  return names.filter((name) => !env[name]);
+}
+
+/** Enough to work on the live database, as the maintenance commands do. */
+export function liveParts(env: Environment): PlatformParts {
+  requireAll(unset(env, ['DATABASE_URL', 'SECRET_KEYS']));
+  const config = readConfig('live', env);
+  return {
+    config,
+    log: createLog(config.logLevel),
+    keys: createKeyring(env.SECRET_KEYS ?? ''),
+    files: diskFiles(path.join(config.dataDir, 'files')),
+  };
+}
+
+/** Real money: it names everything that is missing at once, and no local provider can be chosen. */
+export function liveAssembly(env: Environment): Assembly {
+  const { providers, missing } = liveProviders(env, createLog(readConfig('live', env).logLevel));
+  requireAll([...unset(env, ['DATABASE_URL', 'SECRET_KEYS', 'PUBLIC_URL']), ...missing]);
+  return { ...liveParts(env), features, providers: () => providers };
+}

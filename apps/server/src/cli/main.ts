@@ -1,0 +1,63 @@
+import { Command } from 'commander';
+
+const { env } = process;
+const program = new Command('goldsilver').description(
+  'Gold and silver trading. Settings come from the environment: see docs/configuration.md.',
+);
+
+// Each command loads only what it needs, so `serve` never loads the sandbox.
+program
+  .command('sandbox')
+  .description('run with play money, sample data and local providers')
+  .action(async () => {
+    const [{ runServer }, { sandboxAssembly, sandboxBanner }] = await Promise.all([
+      import('./run-server.ts'),
+      import('./sandbox.ts'),
+    ]);
+    await runServer(await sandboxAssembly(env, console.log), sandboxBanner);
+  });
+
+program
+  .command('serve')
+  .description('run with real money')
+  .action(async () => {
+    const [{ runServer }, { liveAssembly }] = await Promise.all([import('./run-server.ts'), import('./live.ts')]);
+    await runServer(liveAssembly(env));
+  });
+
+program
+  .command('key')
+  .description('print a new key for SECRET_KEYS')
+  .action(async () => console.log((await import('../platform/keyring.ts')).generateKey()));
+
+program
+  .command('migrate')
+  .description('bring the live database up to date')
+  .action(async () => (await import('./maintenance.ts')).migrateLive(env));
+
+program
+  .command('operator <username> <name>')
+  .description('invite one of the first two admins')
+  .action(async (username: string, name: string) =>
+    (await import('./maintenance.ts')).inviteFirstOperator(env, username, name),
+  );
+
+const books = program.command('books').description('audit the books');
+books
+  .command('check')
+  .description('recompute the live books from their postings')
+  .action(async () => (await import('./maintenance.ts')).checkLiveBooks(env));
+
+program
+  .command('openapi')
+  .description('print the OpenAPI document')
+  .action(async () => (await import('./openapi.ts')).printOpenApi());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(
+    env.LOG_LEVEL === 'debug' ? error : (error as Error).message || String((error as NodeJS.ErrnoException).code),
+  );
+  process.exitCode = 1;
+}

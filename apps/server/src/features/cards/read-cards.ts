@@ -1,0 +1,69 @@
+import type { Language } from '@goldsilver/domain/format';
+import { bankOfCard, bankOfSheba } from '@goldsilver/domain/identifiers';
+import { z } from 'zod';
+import { wire } from '../../platform/api/fields.ts';
+import type { Db } from '../../platform/database/tables.ts';
+import type { Keyring } from '../../platform/keyring.ts';
+import { notFound, type Refusal, refuse } from '../../platform/refusal.ts';
+import type { Card } from './tables.ts';
+
+export const CARD_PURPOSE = 'card number';
+
+export const cardSchema = z
+  .object({
+    id: wire.id,
+    cardNumberMasked: z.string(),
+    iban: z.string(),
+    bankName: z.string(),
+    verified: z.boolean(),
+    state: z.enum(['review', 'verified', 'rejected']),
+    note: z.string().nullable(),
+    removed: z.boolean(),
+  })
+  .meta({ id: 'Card' });
+
+export function cardView(
+  { id, masked, iban, state, note, removed_at }: Card,
+  language: Language,
+): z.infer<typeof cardSchema> {
+  const bank = bankOfSheba(iban) ?? bankOfCard(masked) ?? { en: 'Bank', fa: 'بانک' };
+  return {
+    id,
+    cardNumberMasked: masked,
+    iban,
+    bankName: bank[language],
+    verified: state === 'verified',
+    state,
+    note,
+    removed: removed_at !== null,
+  };
+}
+
+export function listCards(db: Db, userId: string): Promise<Card[]> {
+  return db
+    .selectFrom('bank_cards')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where('removed_at', 'is', null)
+    .orderBy('id', 'desc')
+    .execute();
+}
+
+export function findCard(db: Db, userId: string, id: string): Promise<Card | undefined> {
+  return db.selectFrom('bank_cards').selectAll().where('id', '=', id).where('user_id', '=', userId).executeTakeFirst();
+}
+
+/** The card, if money may move through it. */
+export async function loadUsableCard(db: Db, userId: string, id: string): Promise<Card | Refusal> {
+  const card = await findCard(db, userId, id);
+  if (!card) return notFound();
+  if (card.state === 'verified' && !card.removed_at) return card;
+  return refuse(422, 'card_not_verified', {
+    en: 'Money moves only through a verified card in your own name.',
+    fa: 'واریز و برداشت فقط با کارت تأییدشده و به نام خودتان انجام می‌شود.',
+  });
+}
+
+export function cardNumberOf(keys: Keyring, card: Card): string {
+  return keys.open(CARD_PURPOSE, card.sealed_number).toString();
+}

@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { operatorCaller } from '../../ledger/index.ts';
+import { done, idParams, reasonBody } from '../../platform/api/fields.ts';
+import { column } from '../../platform/api/list-columns.ts';
+import { listRoute } from '../../platform/api/list-route.ts';
+import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
+import { refuse, unavailable } from '../../platform/refusal.ts';
+import type { Services } from '../feature.ts';
+import { failDeposit, gatewayOf, getDeposit, isReceiptSpent, settleDeposit } from './settle-deposit.ts';
+
+export function operatorRoutes(api: Api, services: Services): void {
+  const { db, runner } = services;
+  const unknown = (): never => {
+    throw unavailable();
+  };
+
+  listRoute(api, services, {
+    url: '/operator/deposits',
+    roles: ['finance'],
+    summary: 'Deposits',
+    columns: {
+      tracking: column.tracking,
+      fullName: column.customer,
+      amountRial: column.amount,
+      gateway: column.code('Gateway', 'درگاه'),
+      receipt: column.code('Receipt', 'رسید'),
+      status: column.state({
+        pending: { en: 'Open', fa: 'در انتظار' },
+        settled: { en: 'Credited', fa: 'واریزشده' },
+        failed: { en: 'Failed', fa: 'ناموفق' },
+      }),
+      problem: column.choice('Problem', 'مغایرت', {
+        wrong_amount: { en: 'Another amount', fa: 'مبلغ مغایر' },
+        wrong_card: { en: 'Another card', fa: 'کارت دیگر' },
+      }),
+      createdAt: column.time,
+      customerId: column.hidden,
+    },
+    source:
+      () => sql`select deposit.id, deposit.id as tracking, full_name as "fullName", amount_rial as "amountRial", gateway, coalesce(receipt, claimed_receipt) as receipt,
+      status, problem, deposit.created_at as "createdAt", user_id as "customerId" from deposits deposit join users on users.id = user_id`,
+  });
+
+  api.post(
+    '/operator/deposits/:id/check',
+    route(['finance'], 'Ask the gateway again now', { params: idParams, response: done }),
+    async ({ params }) => {
+      await settleDeposit(services, await getDeposit(db, params.id)).catch(unknown);
+      return {};
+    },
+  );
+
+  api.post(
+    '/operator/deposits/:id/close',
+    route(
+      ['finance'],
+      'Give a stuck deposit up, having the gateway reverse it if asked',
+      { params: idParams, body: reasonBody.extend({ reverse: z.boolean() }), response: done },
+      needsRequestId,
+    ),
+    async (request) => {
+      const caller = operatorCaller(request);
+      const deposit = await getDeposit(db, request.params.id);
+      const { id, user_id: userId, token, amount_rial: amountRial, claimed_receipt } = deposit;
+      if (request.body.reverse && deposit.status === 'pending') {
+        // Only a payment that was refused credit goes back, and never a receipt that funded another deposit.
+        const reversible =
+          token && deposit.problem && !(claimed_receipt && (await isReceiptSpent(db, deposit, claimed_receipt)));
+        if (
+          !reversible ||
+          !(await gatewayOf(services, deposit)
+            ?.reverse?.({ token, amountRial, receipt: claimed_receipt ?? undefined })
+            .catch(unknown))
+        ) {
+          throw refuse(422, 'not_reversed', {
+            en: "The gateway did not reverse it. Refund it from the gateway's own panel, then close it.",
+            fa: 'درگاه وجه را برنگرداند. آن را از پنل درگاه برگردانید و سپس پرونده را ببندید.',
+          });
+        }
+      }
+      return runner.run(failDeposit, { id, userId, reason: request.body.reason }, caller);
+    },
+  );
+}

@@ -1,0 +1,24 @@
+import type { Feature } from '../feature.ts';
+import { measureQueue } from '../measure-queue.ts';
+import { checkMobile } from './decide-review.ts';
+import { routes } from './routes.ts';
+import { migrations } from './tables.ts';
+
+export const kyc: Feature = {
+  name: 'kyc',
+  migrations,
+  routes,
+  jobs: [checkMobile],
+  queues: [
+    {
+      name: 'kyc',
+      label: { en: 'Identity reviews', fa: 'احراز هویت' },
+      roles: ['compliance'],
+      measure: ({ db }) =>
+        measureQueue(
+          db,
+          db.selectFrom('identity_reviews').select('created_at as since').where('state', '=', 'pending'),
+        ),
+    },
+  ],
+};

@@ -1,0 +1,63 @@
+import { URI } from 'otpauth';
+import { expect, test } from 'vitest';
+import { apiAt } from '../../../test/api.ts';
+import { useServer } from '../../../test/use-server.ts';
+
+const server = useServer();
+
+test('signing in takes the password and a code that works once', async () => {
+  const credentials = await server.visitor.post('/sandbox/operators/admin1/credentials');
+  expect((await server.visitor.refused('/operator/auth/sign-in', { ...credentials, password: 'guess' })).status).toBe(
+    401,
+  );
+  const admin = apiAt(server.url, await server.visitor.post('/operator/auth/sign-in', credentials));
+  expect((await admin.get('/operator/me')).role).toBe('admin');
+  expect((await server.visitor.refused('/operator/auth/sign-in', credentials)).status).toBe(401);
+  await admin.post('/operator/sign-out');
+  expect((await admin.send('GET', '/operator/me')).status).toBe(401);
+});
+
+test('a new operator and a new role each need a second operator', async () => {
+  const admin = await server.operator();
+  const proposal = await admin.post('/operator/operators', {
+    username: 'Sample.Clerk',
+    name: 'Sample clerk',
+    role: 'support',
+  });
+  const invitation = { username: 'sample.clerk', setupCode: proposal.setupCode };
+  expect((await server.visitor.refused('/operator/auth/invitation', invitation)).status).toBe(401);
+  expect((await admin.refused(`/operator/approvals/${proposal.id}/approve`)).status).toBe(403);
+  expect((await (await server.operator('finance')).refused(`/operator/approvals/${proposal.id}/approve`)).status).toBe(
+    403,
+  );
+  await server.approve(proposal);
+
+  const code = URI.parse((await server.visitor.post('/operator/auth/invitation', invitation)).uri).generate();
+  const clerk = apiAt(
+    server.url,
+    await server.visitor.post('/operator/auth/set-up', { ...invitation, password: 'a long sample password', code }),
+  );
+  const { id } = await clerk.get('/operator/me');
+  const promotion = await admin.post(`/operator/operators/${id}/role`, { role: 'finance' });
+  expect((await clerk.get('/operator/me')).role).toBe('support');
+  await server.approve(promotion);
+  expect((await clerk.get('/operator/me')).role).toBe('finance');
+  await admin.post(`/operator/operators/${id}/disable`);
+  expect((await clerk.send('GET', '/operator/me')).status).toBe(401);
+});
+
+test('a money setting is validated, waits for approval, and keeps its history', async () => {
+  const admin = await server.operator();
+  const url = '/operator/settings/trading.commissionPercent';
+  expect((await admin.send('PUT', url, { value: '50' })).body.detail).toBe('The most is 10%.');
+  const { approval } = await admin.put(url, { value: '۰٫۷' });
+  expect((await server.visitor.get('/trading/rules')).commissionPpm).toBe(5_000);
+  await server.approve(approval);
+  expect((await server.visitor.get('/trading/rules')).commissionPpm).toBe(7_000);
+  expect((await admin.get('/operator/audit?q=trading.commissionPercent')).items).toMatchObject([
+    { before: '"0.5"', after: '"۰٫۷"' },
+  ]);
+  expect((await admin.send('PUT', '/operator/settings/vault.silverFineness', { value: '925' })).body.code).toBe(
+    'setting_fixed',
+  );
+});

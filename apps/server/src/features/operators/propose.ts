@@ -1,0 +1,53 @@
+import { isDeepStrictEqual } from 'node:util';
+import { type Caller, requestIdReused } from '../../ledger/index.ts';
+import { audit } from '../../platform/audit.ts';
+import { newId } from '../../platform/ids.ts';
+import type { Approval, Services } from '../feature.ts';
+import { type ApprovalView, approvalView } from './approval-view.ts';
+
+/** `json` is the proposal as `approval.input` reads it: from a route, `JSON.parse(request.rawBody)` with any ids added. */
+export function propose<Input>(
+  { db, clock }: Services,
+  approval: Approval<Input>,
+  json: object,
+  caller: Caller,
+): Promise<ApprovalView> {
+  const { kind } = approval;
+  const summary = approval.describe(approval.input.parse(json));
+  const input = JSON.stringify(json);
+  const now = clock.now();
+
+  return db.transaction().execute(async (trx) => {
+    const created = await trx
+      .insertInto('approvals')
+      .values({
+        id: newId(now),
+        kind,
+        input,
+        summary,
+        state: 'pending',
+        proposed_by: caller.actorId,
+        request_id: caller.requestId,
+        proposed_at: now,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (created) {
+      await audit(
+        trx,
+        { operatorId: caller.actorId, action: 'operators.propose', subjectId: created.id, after: { kind, summary } },
+        now,
+      );
+      return approvalView(created);
+    }
+    const first = await trx
+      .selectFrom('approvals')
+      .selectAll()
+      .where('proposed_by', '=', caller.actorId)
+      .where('request_id', '=', caller.requestId)
+      .executeTakeFirstOrThrow();
+    if (first.kind !== kind || !isDeepStrictEqual(first.input, JSON.parse(input))) throw requestIdReused();
+    return approvalView(first);
+  });
+}

@@ -1,0 +1,75 @@
+import { expect, test } from 'vitest';
+import { apiAt, order } from '../../../test/api.ts';
+import { useMock } from '../../../test/mock-provider.ts';
+import { useServer } from '../../../test/use-server.ts';
+
+const PUSH_KEY = 'k'.repeat(32);
+const source = { toman: 900_000, unit: 'تومان', frozenAt: undefined };
+const seconds = () => Math.floor((source.frozenAt ?? server.services.clock.now()) / 1_000);
+
+const feeds = useMock(({ path, query }) =>
+  path === '/latest/'
+    ? query.api_key === 'n' && { [query.item]: { value: String(source.toman), change: 0, timestamp: seconds() } }
+    : query.key === 'b' && {
+        gold: [{ symbol: 'IR_GOLD_18K', price: source.toman, time_unix: seconds(), unit: source.unit }],
+        currency: [],
+      },
+);
+const server = useServer({
+  env: () => ({
+    BRSAPI_KEY: 'b',
+    BRSAPI_URL: feeds.url,
+    NAVASAN_KEY: 'n',
+    NAVASAN_URL: feeds.url,
+    PRICE_PUSH_KEY: PUSH_KEY,
+  }),
+});
+const gold = async () => (await server.visitor.get('/prices')).items[0];
+const problem = async () => (await (await server.operator()).get('/operator/prices')).feeds[0].problem;
+
+test.each([
+  ['brsapi', '2030-01-05T09:00:00Z', 900_000, 9_027_000, 8_973_000],
+  ['navasan', '2030-01-05T10:00:00Z', 910_000, 9_127_300, 9_072_700],
+])("%s's tomans become rials, with the spread around them", async (name, instant, toman, buy, sell) => {
+  source.toman = toman;
+  await server.setting('prices.goldSource', name);
+  await server.moveClock(instant);
+  expect(await gold()).toMatchObject({ buy, sell, stale: false, marketClosed: false });
+});
+
+test('a feed that freezes in market hours goes stale, whether or not its clock moves', async () => {
+  source.frozenAt = await server.now();
+  await server.passSeconds(61);
+  expect((await gold()).stale).toBe(true);
+  source.frozenAt = undefined;
+  await server.passSeconds(31 * 60);
+  expect([(await gold()).stale, await problem()]).toEqual([true, 'The price has stopped changing']);
+});
+
+test('a price in another unit is not guessed at', async () => {
+  source.unit = 'دلار';
+  await server.setting('prices.goldSource', 'brsapi');
+  await server.passSeconds(61);
+  expect([(await gold()).stale, await problem()]).toEqual([true, expect.stringContaining('neither rials nor tomans')]);
+});
+
+test('while the source market is shut, the dealer quotes wider, under a cap', async () => {
+  Object.assign(source, { unit: 'تومان', toman: 900_000 });
+  await server.setting('prices.closedCustomerCapRial', '10000000');
+  await server.moveClock('2030-01-10T16:29:00Z');
+  await server.moveClock('2030-01-11T09:00:00Z');
+  expect(await gold()).toMatchObject({ buy: 9_090_000, sell: 8_910_000, stale: false, marketClosed: true });
+  const trader = await server.trader({ rial: '100000000' });
+  await trader.post('/orders', order('buy', { grams: '1' }));
+  expect(await trader.refused('/orders', order('sell', { grams: '0.5' }))).toMatchObject({
+    code: 'closed_market_cap',
+    leftRial: '910000',
+  });
+});
+
+test("the dealer's own feed pushes the specification's record, with its key", async () => {
+  await server.setting('prices.goldSource', 'push');
+  const record = { metal: 'gold', buy: 9_010_000, sell: 8_960_000, at: server.services.clock.now() };
+  expect((await apiAt(server.url, { token: 'wrong' }).refused('/feed/prices', record)).status).toBe(401);
+  expect(await apiAt(server.url, { token: PUSH_KEY }).post('/feed/prices', record)).toEqual({ state: 'published' });
+});

@@ -1,0 +1,90 @@
+import { DAY_MS } from '@goldsilver/domain/calendar';
+import { metals, sides, toPercent } from '@goldsilver/domain/money';
+import { z } from 'zod';
+import { wire } from '../../platform/api/fields.ts';
+import type { Services } from '../feature.ts';
+import { readCandles, sellPriceAt } from './candles.ts';
+import { haltNotice, isStale, loadMarket, type MarketPrice } from './market.ts';
+import { PRICES_CHANGED } from './publish-price.ts';
+import { staleAfterSeconds } from './settings.ts';
+import { haltScopes } from './tables.ts';
+
+const SPARK_POINTS = 24;
+/** How long one rendering of the answer is sent again. */
+const REUSE_MS = 5;
+
+export const boardSchema = z
+  .object({
+    now: wire.instant,
+    staleAfterSeconds: z.int(),
+    items: z.array(
+      z.object({
+        metal: wire.metal,
+        buy: wire.price,
+        sell: wire.price,
+        at: wire.instant,
+        stale: z.boolean(),
+        change24hPercent: wire.percent.nullable(),
+        marketClosed: z.boolean().meta({ description: "The dealer's own quote, while the source market is shut" }),
+        halts: z.array(z.object({ side: z.enum(sides), notice: wire.text })),
+        spark: z.array(wire.price).meta({ description: 'Recent sell prices, for a mini chart' }),
+      }),
+    ),
+    serviceHalts: z.array(z.object({ scope: z.enum(haltScopes), notice: wire.text })),
+  })
+  .meta({ id: 'Prices' });
+
+async function loadTrend(
+  { db, clock }: Services,
+  price: MarketPrice,
+): Promise<{ price: MarketPrice; change24hPercent: string | null; spark: number[] }> {
+  const now = clock.now();
+  const before = await sellPriceAt(db, price.metal, new Date(now.getTime() - DAY_MS));
+  const day = await readCandles(db, price.metal, '1D', now);
+  const candles = day.length < SPARK_POINTS ? await readCandles(db, price.metal, '1M', now) : day;
+  const step = Math.ceil(candles.length / SPARK_POINTS);
+  const spark = candles
+    .filter((_candle, index) => (candles.length - 1 - index) % step === 0)
+    .map(({ close }) => Number(close));
+  return { price, spark, change24hPercent: before ? toPercent(price.sell - before, before) : null };
+}
+
+/** Every phone asks for this every ten seconds, so it is answered from memory, as ready bytes. */
+export async function openPriceBoard(services: Services): Promise<() => Buffer> {
+  const { db, clock, settings, signals } = services;
+  const board = await signals.mirror(PRICES_CHANGED, async () => {
+    const market = await loadMarket(db);
+    const halts = await db.selectFrom('halts').select(['scope', 'notice']).execute();
+    const trends = await Promise.all(
+      metals.flatMap((metal) => market[metal] ?? []).map((price) => loadTrend(services, price)),
+    );
+    return { trends, serviceHalts: halts.filter(({ scope }) => !metals.some((metal) => scope.startsWith(metal))) };
+  });
+  let rendered: { from: unknown; at: number; bytes: Buffer } | undefined;
+
+  return () => {
+    const [from, now] = [board.get(), clock.now()];
+    if (rendered?.from === from && Math.abs(now.getTime() - rendered.at) < REUSE_MS) return rendered.bytes;
+    const moment = { now, settings };
+    const items = from.trends.map(({ price, ...trend }) => ({
+      metal: price.metal,
+      buy: Number(price.buy),
+      sell: Number(price.sell),
+      at: price.at.toISOString(),
+      stale: isStale(price, moment),
+      marketClosed: price.closed_since !== null,
+      halts: sides.flatMap((side) =>
+        [haltNotice(price, side, moment) ?? []].flat().map((notice) => ({ side, notice })),
+      ),
+      ...trend,
+    }));
+    const answer: z.infer<typeof boardSchema> = {
+      now: now.toISOString(),
+      staleAfterSeconds: settings.get(staleAfterSeconds),
+      items,
+      serviceHalts: from.serviceHalts,
+    };
+    rendered = { from, at: now.getTime(), bytes: Buffer.from(JSON.stringify(answer)) };
+    return rendered.bytes;
+  };
+}

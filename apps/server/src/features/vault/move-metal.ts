@@ -1,0 +1,111 @@
+import { formatGrams, type Language, metalName } from '@goldsilver/domain/format';
+import { type Metal, metals, sum } from '@goldsilver/domain/money';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { type Changes, defineCommand, line } from '../../ledger/index.ts';
+import { field } from '../../platform/api/fields.ts';
+import type { Db } from '../../platform/database/tables.ts';
+import { refuse } from '../../platform/refusal.ts';
+import { defineApproval } from '../feature.ts';
+import { finenessOf } from './settings.ts';
+import type { Movement } from './tables.ts';
+
+export const movementRequest = z.object({
+  metal: field.metal,
+  direction: z.enum(['in', 'out']),
+  weightGrams: field.grams,
+  purity: z.int().min(1).max(1_000),
+  serial: field.text(60).optional(),
+  receipt: field.text(100),
+  costRial: field.rialOrZero.meta({
+    description: 'Paid from the bank account for metal in, or received for metal out',
+  }),
+});
+type MovementRequest = z.output<typeof movementRequest>;
+
+/** Writes the vault's own record of a movement. The caller posts the other side of `vault`. */
+export function recordMovement(changes: Changes, movement: Omit<Movement, 'id' | 'at'>): void {
+  changes.insert('vault_movements', { id: changes.newId(), at: changes.now, ...movement });
+}
+
+/** The numbered bars that are in the vault now. */
+export const barsInVault = sql`select * from (select distinct on (serial) * from vault_movements where serial is not null order by serial, id desc) latest where milligrams > 0`;
+
+async function loadSerialsInVault(db: Db, serials: string[]): Promise<Set<string>> {
+  const { rows } = await sql<{
+    serial: string;
+  }>`select serial from (${barsInVault}) bars where serial = any(${serials})`.execute(db);
+  return new Set(rows.map(({ serial }) => serial));
+}
+
+/** Only the dealer's unsold metal can leave this way. */
+export const moveMetal = defineCommand<MovementRequest[], Set<string>, { movements: number }>({
+  name: 'vault.move',
+  guard: 'spend',
+  customers: () => [],
+  locksTotals: true,
+  load: (db, [{ input }]) =>
+    loadSerialsInVault(
+      db,
+      input.flatMap(({ serial }) => serial ?? []),
+    ),
+  decide(movements, { loaded: inVault, changes, settings }) {
+    for (const { metal, direction, weightGrams, purity, serial, receipt, costRial } of movements) {
+      const isIn = direction === 'in';
+      if (serial && inVault.has(serial) === isIn) {
+        const text = isIn
+          ? { en: `Bar ${serial} is already in the vault.`, fa: `شمش ${serial} هم‌اکنون در خزانه است.` }
+          : { en: `Bar ${serial} is not in the vault.`, fa: `شمش ${serial} در خزانه نیست.` };
+        return refuse(422, 'wrong_serial', text, { serial });
+      }
+      if (serial) inVault[isIn ? 'add' : 'delete'](serial);
+      // Rounded down, so that the vault never counts more than it holds.
+      const size = (weightGrams * BigInt(purity)) / BigInt(finenessOf(metal, settings));
+      const short = isIn ? undefined : changes.vaultShortOf(metal, size);
+      if (short) return short;
+      const [milligrams, cost] = isIn ? [size, costRial] : [-size, -costRial];
+      changes.post('vault', [
+        line.dealer('vault', metal, -milligrams),
+        line.dealer('free_metal', metal, milligrams),
+        line.dealer('bank', 'rial', cost),
+        line.dealer('metal_cost', 'rial', -cost),
+      ]);
+      recordMovement(changes, {
+        metal,
+        milligrams,
+        weight_milligrams: weightGrams,
+        purity,
+        serial: serial ?? null,
+        receipt,
+        cost_rial: cost,
+      });
+    }
+    changes.audit = { after: movements };
+    return { movements: movements.length };
+  },
+});
+
+function describe(movements: MovementRequest[], language: Language): string {
+  const words = {
+    in: { en: 'into the vault', fa: 'ورود به خزانه' },
+    out: { en: 'out of the vault', fa: 'خروج از خزانه' },
+  };
+  const part = (metal: Metal, direction: 'in' | 'out'): string[] => {
+    const some = movements.filter((movement) => movement.metal === metal && movement.direction === direction);
+    const receipts = [...new Set(some.map(({ receipt, purity }) => `${receipt} / ${purity}`))].slice(0, 5).join(', ');
+    return some.length > 0
+      ? [
+          `${formatGrams(sum(some.map(({ weightGrams }) => weightGrams)), language)} ${metalName(metal, language)}, ${words[direction][language]} (${receipts})`,
+        ]
+      : [];
+  };
+  return metals.flatMap((metal) => [...part(metal, 'in'), ...part(metal, 'out')]).join('; ');
+}
+
+export const vaultMovement = defineApproval({
+  kind: 'vault.move',
+  roles: ['finance'],
+  input: z.object({ movements: z.array(movementRequest) }),
+  describe: ({ movements }) => ({ en: describe(movements, 'en'), fa: describe(movements, 'fa') }),
+  apply: ({ runner }, { movements }, caller) => runner.run(moveMetal, movements, caller),
+});

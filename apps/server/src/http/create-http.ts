@@ -1,0 +1,88 @@
+import formBody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import type { Feature, Services } from '../features/feature.ts';
+import type { Api } from '../platform/api/routes.ts';
+import { validate } from '../platform/api/validate.ts';
+import type { Log } from '../platform/log.ts';
+import { notFound } from '../platform/refusal.ts';
+import { authenticate } from './authenticate.ts';
+import { healthRoutes } from './health.ts';
+import { registerOpenApi } from './openapi.ts';
+import { MAX_JSON_BYTES, sendProblem } from './problems.ts';
+
+function readJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.decorateRequest('rawBody', '');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    request.rawBody = body;
+    // Many clients name JSON on a POST that has no body.
+    return body === '' ? done(null, undefined) : parseJson(request, body, done);
+  });
+}
+
+/** The route's pattern is logged, never its address or body, which can hold a phone number or a gateway's receipt. */
+function logRequests(app: FastifyInstance, log: Log): void {
+  if (!log.isLevelEnabled('info')) return;
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
+    done();
+  });
+}
+
+function registerFeature(app: FastifyInstance, feature: Feature, services: Services): void {
+  app.register(async (scope) => {
+    scope.addHook('onRoute', (route) => {
+      const access = route.config?.access;
+      if (!access) throw new Error(`${route.method} ${route.url} does not say who may call it`);
+      route.schema = { tags: [feature.name], ...route.schema };
+      if (access !== 'visitor') route.onRequest = authenticate(access, services);
+    });
+    await feature.routes?.(scope as Api, services);
+  });
+}
+
+/** The API, with every feature's routes. The caller adds the web builds, and listens. */
+export async function createHttp(services: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new Fastify.LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: services.config.trustedProxies ?? false,
+    requestTimeout: 120_000,
+    forceCloseConnections: 'idle',
+    frameworkErrors: (error, request, reply) => void sendProblem(error, request, reply),
+  });
+  app.setValidatorCompiler<z.ZodType>(
+    ({ schema, httpPart }) =>
+      (data) =>
+        validate(schema, data, httpPart),
+  );
+  // Parsing an answer drops whatever its schema does not name, so a stray column cannot leak.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
+  app.decorateRequest('customer');
+  app.decorateRequest('operator');
+  readJsonBodies(app);
+  logRequests(app, services.log);
+  // Answers hold balances and personal details, so nothing may store them unless a route says otherwise.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    done();
+  });
+  const origin = services.config.corsOrigin;
+  if (origin) await app.register(import('@fastify/cors'), { origin, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  await app.register(formBody);
+  await app.register(multipart);
+  await registerOpenApi(app);
+  healthRoutes(app, services.db);
+  for (const feature of services.features) registerFeature(app, feature, services);
+  return app;
+}

@@ -1,0 +1,48 @@
+import type { Text } from '@goldsilver/domain/format';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { languageOf } from '../platform/api/routes.ts';
+import { isPassingFailure, isUnstorableValue } from '../platform/database/errors.ts';
+import { invalidRequest, Refusal, refuse, tooLarge, unavailable } from '../platform/refusal.ts';
+
+export const MAX_JSON_BYTES = 64 * 1_024;
+
+const unreadable: Text = { en: 'The request could not be read.', fa: 'درخواست خوانا نیست.' };
+
+function toRefusal(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return tooLarge(
+      { en: 'A request can be 64 KB at most.', fa: 'حجم درخواست حداکثر ۶۴ کیلوبایت است.' },
+      { maxBytes: MAX_JSON_BYTES },
+    );
+  }
+  if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {
+    return invalidRequest('body', { en: `${unreadable.en} ${error.message}`, fa: unreadable.fa });
+  }
+  if (isUnstorableValue(error)) {
+    return invalidRequest('body', {
+      en: 'A value in the request cannot be stored.',
+      fa: 'یکی از مقدارهای درخواست ذخیره‌شدنی نیست.',
+    });
+  }
+  return isPassingFailure(error) ? unavailable() : undefined;
+}
+
+function bug(): Refusal {
+  return refuse(500, 'internal_error', {
+    en: 'Something went wrong on our side. Try again: nothing will be done twice.',
+    fa: 'خطایی در سامانه رخ داد. دوباره تلاش کنید؛ هیچ درخواستی دو بار انجام نمی‌شود.',
+  });
+}
+
+/** Every failure leaves as `application/problem+json`, with its detail in the caller's language. */
+export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const refusal = toRefusal(error as FastifyError);
+  if (refusal !== error && (!refusal || refusal.status >= 500)) {
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  }
+  const { status, code, text, figures } = refusal ?? bug();
+  if (figures.retryAfterSeconds) reply.header('retry-after', figures.retryAfterSeconds);
+  const problem = { ...figures, status, code, detail: text[languageOf(request)] };
+  return reply.code(status).type('application/problem+json').send(JSON.stringify(problem));
+}

@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+export const MAIN = path.resolve(import.meta.dirname, '../src/cli/main.ts');
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** What it printed before it was ready. */
+  banner: string[];
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** A sandbox in a process of its own, as a user starts it. */
+export async function spawnServer(
+  env: Record<string, string | undefined>,
+  nodeOptions: string[] = [],
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [...nodeOptions, MAIN, 'sandbox'], {
+    env: { ...process.env, PORT: '0', ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exited = once(child, 'exit');
+  const banner: string[] = [];
+  child.stderr.on('data', (chunk) => banner.push(String(chunk)));
+  for await (const line of createInterface(child.stdout)) {
+    banner.push(line);
+    const url = /^Ready at (\S+)/.exec(line)?.[1];
+    if (!url || !child.pid) continue;
+    setImmediate(() => child.stdout.resume());
+    async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+      child.kill(signal);
+      return (await exited)[0];
+    }
+    return { url, pid: child.pid, banner, stop };
+  }
+  await exited;
+  throw new Error(`The server did not start:\n${banner.join('\n')}`);
+}
