@@ -1,0 +1,3 @@
+import { build, product } from './build-steps.ts';
+
+await build(...product);
