@@ -137,3 +137,19 @@ export function withId(requestId = randomUUID()) {
 export function tally(values: unknown[]) {
   return Object.fromEntries([...Map.groupBy(values, String)].map(([value, same]) => [value, same.length]));
 }
+
+export const address = {
+  recipient: 'گیرندهٔ نمونه',
+  phone: '09000000009',
+  province: 'تهران',
+  city: 'تهران',
+  line: 'خیابان نمونه، پلاک ۱',
+  postalCode: '1234567890',
+};
+
+/** The sample store's 1 g gold bar. */
+export async function sampleBar({ visitor }: Sandbox) {
+  return (await visitor.get('/products')).items.find(
+    ({ weightGrams }: { weightGrams: string }) => weightGrams === '1.000',
+  );
+}

@@ -5,6 +5,9 @@ import { createInterface } from 'node:readline';
 
 export const MAIN = path.resolve(import.meta.dirname, '../src/cli/main.ts');
 
+/** The bundle that `npm start` runs. */
+export const BUILT = path.resolve(import.meta.dirname, '../../../bin/goldsilver.mjs');
+
 export interface ServerProcess {
   url: string;
   pid: number;
@@ -16,9 +19,9 @@ export interface ServerProcess {
 /** A sandbox in a process of its own, as a user starts it. */
 export async function spawnServer(
   env: Record<string, string | undefined>,
-  nodeOptions: string[] = [],
+  program: string[] = [MAIN],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [...nodeOptions, MAIN, 'sandbox'], {
+  const child = spawn(process.execPath, [...program, 'sandbox'], {
     env: { ...process.env, PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

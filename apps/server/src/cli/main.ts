@@ -48,6 +48,15 @@ books
   .description('recompute the live books from their postings')
   .action(async () => (await import('./maintenance.ts')).checkLiveBooks(env));
 
+books
+  .command('verify-proof <file>')
+  .description("check a customer's proof of reserves, with no server")
+  .option('--key <hex>', "the dealer's published public key")
+  .option('--customer <id>', 'whose proof it must be')
+  .action(async (file: string, expected: { key?: string; customer?: string }) =>
+    (await import('./verify-proof.ts')).verifyProofFile(file, expected),
+  );
+
 program
   .command('openapi')
   .description('print the OpenAPI document')

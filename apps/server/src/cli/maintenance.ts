@@ -1,5 +1,6 @@
 import { newSecret } from '../features/identity/index.ts';
 import { hashSetupCode, inviteOperator, newOperator } from '../features/operators/index.ts';
+import { findBrokenSeals } from '../features/reserves/index.ts';
 import { checkBooks } from '../ledger/index.ts';
 import { parseOrRefuse } from '../platform/api/validate.ts';
 import type { Environment } from '../platform/config.ts';
@@ -39,11 +40,12 @@ export function inviteFirstOperator(env: Environment, username: string, name: st
 
 export function checkLiveBooks(env: Environment): Promise<void> {
   return withLivePlatform(env, async ({ db }) => {
-    const { ok, problems } = await checkBooks(
+    const { problems } = await checkBooks(
       db,
       features.flatMap(({ books }) => books ?? []),
     );
-    if (!ok) throw new Error(problems.join('\n'));
+    problems.push(...(await findBrokenSeals(db)));
+    if (problems.length > 0) throw new Error(problems.join('\n'));
     console.log('The books are in order.');
   });
 }

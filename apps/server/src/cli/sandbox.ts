@@ -18,7 +18,6 @@ import {
 import { features } from './features.ts';
 import { priceSources } from './live-providers.ts';
 import type { Assembly } from './start-server.ts';
-import { assetsFolder } from './web-builds.ts';
 
 /** The sandbox's key is made on its first start. A hard link puts it in place whole, and only one of two starters wins. */
 async function sandboxKey(dataDir: string): Promise<string> {
@@ -51,7 +50,7 @@ export async function sandboxAssembly(
       transfer: localTransfers(platform),
       ...priceSources(env),
     }),
-    prepare: (services) => seedSandbox(services, { assetsFolder, priceFile: env.PRICE_FILE || undefined, report }),
+    prepare: (services) => seedSandbox(services, { priceFile: env.PRICE_FILE || undefined, report }),
   };
 }
 

@@ -5,5 +5,3 @@ import type { WebBuilds } from '../http/web-builds.ts';
 const apps = path.resolve(import.meta.dirname, '../../..');
 
 export const webBuilds: WebBuilds = { app: path.join(apps, 'mobile/dist'), console: path.join(apps, 'console/dist') };
-
-export const assetsFolder = path.join(apps, 'server/assets');

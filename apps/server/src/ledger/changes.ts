@@ -5,6 +5,7 @@ import type { Refusal } from '../platform/refusal.ts';
 import type { Account, Asset, Basis, Line } from './accounts.ts';
 import type { Balances, Holding } from './balances.ts';
 import type { LockedBooks, TotalKey } from './locked-books.ts';
+import type { EntryKind } from './names.ts';
 import { insufficientFunds, insufficientMetal, vaultShort } from './refusals.ts';
 import type { TransactionRow, TransactionStatus } from './tables.ts';
 import { Writes } from './writes.ts';
@@ -89,7 +90,7 @@ export class Changes extends Writes {
   }
 
   /** One entry, which must sum to zero in each asset. An `entryId` must have been made in this same decision. */
-  post(kind: string, lines: Line[], entryId: string = this.newId()): void {
+  post(kind: EntryKind, lines: Line[], entryId: string = this.newId()): void {
     const sums = { rial: 0n, gold: 0n, silver: 0n };
     let index = 0;
     for (const { account, userId, asset, amount, basis = {} } of lines) {

@@ -59,7 +59,8 @@ export function decideCall({ input, caller, userId, customers, fingerprint }: Pr
   }
 
   const changes = new Changes(books, now);
-  outcome ??= command.decide(input, { caller, userId, loaded, changes, now, settings });
+  outcome ??=
+    loaded instanceof Refusal ? loaded : command.decide(input, { caller, userId, loaded, changes, now, settings });
   const stored = toStored(caller, fingerprint, outcome);
   if (!(outcome instanceof Refusal)) {
     if (caller.kind === 'operator') {

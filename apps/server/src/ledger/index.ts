@@ -25,10 +25,11 @@ export {
   loadNothing,
   type Moment,
 } from './command.ts';
+export { type EntryKind, entryNames, transactionNames } from './names.ts';
 export { belowMinimum, insufficientFunds, insufficientMetal, requestIdReused, vaultShort } from './refusals.ts';
 export { fromStored } from './requests.ts';
 export { resolveRequest } from './resolve-request.ts';
-export { createRunner, type Runner } from './runner.ts';
+export { createRunner, LONGEST_COMMIT_MS, type Runner } from './runner.ts';
 export { requestsPerMinute } from './settings.ts';
 export {
   ledgerMigrations,

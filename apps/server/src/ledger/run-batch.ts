@@ -1,6 +1,7 @@
 import type { Bulk } from '../platform/database/bulk.ts';
 import { inPipeline } from '../platform/database/pipeline.ts';
 import type { Platform } from '../platform/platform.ts';
+import { Refusal } from '../platform/refusal.ts';
 import type { Authorise } from './command.ts';
 import { type AnyCommand, type Batch, decideCall, type PreparedCall } from './decide-call.ts';
 import { lockBooks, totalsStatements, writeBalances } from './locked-books.ts';
@@ -52,7 +53,10 @@ export function runBatch(
         callers.filter((caller) => caller.kind === 'customer'),
         now,
       ),
-      command.load(pipeline.db, calls, { now, settings }),
+      // A refusal found while loading, such as another customer's id, is the answer of each call that gets that far.
+      command
+        .load(pipeline.db, calls, { now, settings })
+        .catch((error) => (error instanceof Refusal ? error : Promise.reject(error))),
     ]);
 
     const writes = new Writes(now);

@@ -11,6 +11,10 @@ export interface Config {
   host: string;
   port: number;
   dataDir: string;
+  /** What ships with the server: the starter video, and the sandbox's samples. */
+  assetsFolder: string;
+  /** What a scraper must present to read /metrics. Unset, nothing can. */
+  metricsToken?: string;
   /** Unset means the embedded database. */
   databaseUrl?: string;
   /** Where customers reach this server. Unset means the address that each request came to. */
@@ -33,6 +37,7 @@ const schema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   TRUSTED_PROXIES: z.string().optional(),
   CORS_ORIGIN: z.url().optional(),
+  METRICS_TOKEN: z.string().min(16).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
 
@@ -50,6 +55,9 @@ export function readConfig(mode: Mode, env: Environment): Config {
     host: values.HOST,
     port: values.PORT,
     dataDir: path.resolve(values.DATA_DIR),
+    // This file and the bundle in dist/cli are equally deep.
+    assetsFolder: path.resolve(import.meta.dirname, '../../assets'),
+    metricsToken: values.METRICS_TOKEN,
     databaseUrl: values.DATABASE_URL,
     publicUrl: values.PUBLIC_URL?.replace(/\/$/, ''),
     trustedProxies: values.TRUSTED_PROXIES,

@@ -15,7 +15,7 @@ test('08:00 is open and 20:00 is closed', () => {
   expect(times.map((time) => isOpenAt({ opens: '08:00', closes: '20:00' }, time))).toEqual([false, true, true, false]);
 });
 
-test("Jalali dates agree with the runtime's Persian calendar, both ways", () => {
+test("Jalali dates agree with the runtime's Persian calendar, both ways", async () => {
   const persian = new Intl.DateTimeFormat('en-u-ca-persian', { timeZone: 'UTC' });
   const property = fc.property(fc.integer({ min: 0, max: 40_000 }), (days) => {
     const day = addDays('1940-01-01', days);
@@ -23,5 +23,5 @@ test("Jalali dates agree with the runtime's Persian calendar, both ways", () => 
     expect(persian.format(new Date(day))).toContain(`${parts.month}/${parts.day}/${parts.year}`);
     expect(fromJalali(parts)).toBe(day);
   });
-  fc.assert(property, { seed: 1, numRuns: 300 });
+  await fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -14,7 +14,7 @@ test('commission is rounded half up, from the unrounded product', () => {
   expect(priceTrade(10n, { ...buy, price: 9_010_000n }).commissionRial).toBe(451n);
 });
 
-test('a rial amount is a ceiling on a buy and a floor on a sell, by the last milligram', () => {
+test('a rial amount is a ceiling on a buy and a floor on a sell, by the last milligram', async () => {
   const terms = fc.record({ price: fc.bigInt(1_000n, 10n ** 11n), commissionPpm: fc.bigInt(0n, 100_000n) });
   const property = fc.property(fc.bigInt(1n, 10n ** 15n), terms, (amount, { price, commissionPpm }) => {
     const total = (side, milligrams) => priceTrade(milligrams, { side, price, commissionPpm }).totalRial;
@@ -23,7 +23,7 @@ test('a rial amount is a ceiling on a buy and a floor on a sell, by the last mil
     expect([total('buy', bought) <= amount, total('buy', bought + 1n) > amount]).toEqual([true, true]);
     expect([total('sell', sold) >= amount, total('sell', sold - 1n) < amount]).toEqual([true, true]);
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
 test('an outflow takes its share of the cost, and the last takes all of it', () => {

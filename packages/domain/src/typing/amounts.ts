@@ -63,3 +63,10 @@ export function parseRial(typed: string): Parsed<Rial> {
     `حداکثر مبلغ ${formatRial(MAX_RIAL, 'fa')} است.`,
   );
 }
+
+/** Rials, from tomans typed with at most one decimal. */
+export function parseToman(typed: string): Parsed<Rial> {
+  const [, whole = '', tenth = '0'] = /^(.*?)(?:[.٫/](\d))?\s*$/s.exec(toLatinDigits(typed)) ?? [];
+  const toman = parseRial(whole);
+  return toman.ok ? parseRial(`${toman.value}${tenth}`) : toman;
+}

@@ -53,12 +53,12 @@ test.each([
   ['05/10/16', 'not_a_date'],
 ])('the date %s', (typed, expected) => expect(read(parseDate(typed))).toBe(expected));
 
-test('what the app shows in Persian can be typed back', () => {
+test('what the app shows in Persian can be typed back', async () => {
   const property = fc.property(fc.bigInt(0n, 10n ** 10n), (amount) => {
     expect(read(parseGrams(gramsFigure(amount, 'fa')))).toBe(amount);
     expect(read(parseRial(moneyFigure(amount, 'fa', 'rial')))).toBe(amount);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
 test('Arabic and Persian letters, spaces and half-spaces search alike', () => {

@@ -29,7 +29,7 @@ export const transactionSchema = z
       .nullable()
       .meta({ description: 'From the price at execution to the current sell price' }),
     cardId: wire.id.nullable(),
-    sourceId: wire.id.meta({ description: 'The order, withdrawal or other object behind it' }),
+    sourceId: wire.id.nullable().meta({ description: 'The order, withdrawal or other object behind it' }),
     createdAt: wire.instant,
   })
   .meta({ id: 'Transaction' });
@@ -49,7 +49,7 @@ function transactionView(row: TransactionRow, market: Market): TransactionView {
     commissionRial: row.commission_rial?.toString() ?? null,
     changePercent: sell && row.price ? toPercent(sell - row.price, row.price) : null,
     cardId: row.card_id,
-    sourceId: row.source_id ?? row.id,
+    sourceId: row.source_id ?? (row.type === 'buy' || row.type === 'sell' ? null : row.id),
     createdAt: row.created_at.toISOString(),
   };
 }

@@ -14,7 +14,6 @@ export const ranges = {
   '1M': { days: 30, minutes: 120 },
   '1Y': { days: 365, minutes: DAILY },
 };
-export type Range = keyof typeof ranges;
 
 export type StoredCandle = Candle & { metal: Metal; minutes: number };
 
@@ -56,8 +55,12 @@ export function rollUp(metal: Metal, ticks: { at: Date; sell: PricePerGram }[]):
 }
 
 /** Imported history is daily, so daily candles fill whatever part of a range lies before the first finer one. */
-export async function readCandles(db: Db, metal: Metal, range: Range, now: Date): Promise<Candle[]> {
-  const { days, minutes } = ranges[range];
+export async function readCandles(
+  db: Db,
+  metal: Metal,
+  { days, minutes }: { days: number; minutes: number },
+  now: Date,
+): Promise<Candle[]> {
   const read = (length: number, before: Date): Promise<Candle[]> =>
     db
       .selectFrom('candles')

@@ -8,7 +8,7 @@ import { routes } from './routes.ts';
 import * as settings from './settings.ts';
 import { migrations } from './tables.ts';
 
-export { DAILY, rollUp, sellPriceAt, storeCandles } from './candles.ts';
+export { DAILY, readCandles, rollUp, storeCandles } from './candles.ts';
 export { type CountClosedTrade, loadClosedMarketCaps } from './closed-market.ts';
 export { checkHistory, type HistoryRow, historyColumns, metalColumn, storeHistory } from './import-history.ts';
 export { isStale, loadMarket, loadServiceHalt, type Market, tradablePrice } from './market.ts';

@@ -3,7 +3,7 @@ import { metals, sides, toPercent } from '@goldsilver/domain/money';
 import { z } from 'zod';
 import { wire } from '../../platform/api/fields.ts';
 import type { Services } from '../feature.ts';
-import { readCandles, sellPriceAt } from './candles.ts';
+import { ranges, readCandles, sellPriceAt } from './candles.ts';
 import { haltNotice, isStale, loadMarket, type MarketPrice } from './market.ts';
 import { PRICES_CHANGED } from './publish-price.ts';
 import { staleAfterSeconds } from './settings.ts';
@@ -40,8 +40,8 @@ async function loadTrend(
 ): Promise<{ price: MarketPrice; change24hPercent: string | null; spark: number[] }> {
   const now = clock.now();
   const before = await sellPriceAt(db, price.metal, new Date(now.getTime() - DAY_MS));
-  const day = await readCandles(db, price.metal, '1D', now);
-  const candles = day.length < SPARK_POINTS ? await readCandles(db, price.metal, '1M', now) : day;
+  const day = await readCandles(db, price.metal, ranges['1D'], now);
+  const candles = day.length < SPARK_POINTS ? await readCandles(db, price.metal, ranges['1M'], now) : day;
   const step = Math.ceil(candles.length / SPARK_POINTS);
   const spark = candles
     .filter((_candle, index) => (candles.length - 1 - index) % step === 0)

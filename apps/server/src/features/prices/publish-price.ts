@@ -87,7 +87,7 @@ export async function offerPriceIn(trx: Db, services: Services, offer: Offer): P
     .onConflict((conflict) => conflict.column('metal').doUpdateSet(row))
     .execute();
   await storeCandles(trx, rollUp(metal, [price]), 'extend');
-  await services.jobs.enqueue(trx, 'trading.fillCrossedOrders');
+  for (const job of ['trading.fillCrossedOrders', 'savings.fireAlerts']) await services.jobs.enqueue(trx, job);
   return 'published';
 }
 

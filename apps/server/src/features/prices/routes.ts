@@ -4,7 +4,7 @@ import { type Api, route } from '../../platform/api/routes.ts';
 import { sameText } from '../../platform/keyring.ts';
 import { forbidden, unauthenticated } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
-import { readCandles } from './candles.ts';
+import { ranges, readCandles } from './candles.ts';
 import { operatorRoutes, priceAnswer, priceRecord } from './operator-routes.ts';
 import { sourceOf } from './poll-feeds.ts';
 import { boardSchema, openPriceBoard } from './price-board.ts';
@@ -38,7 +38,7 @@ export function routes(api: Api, services: Services): void {
       response: { 200: candlesSchema },
     }),
     async ({ params, query }) => {
-      const candles = await readCandles(db, params.metal, query.range, clock.now());
+      const candles = await readCandles(db, params.metal, ranges[query.range], clock.now());
       return {
         items: candles.map(({ t, open, high, low, close }) => ({
           t: t.toISOString(),

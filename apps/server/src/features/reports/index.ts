@@ -1,21 +1,34 @@
-import { z } from 'zod';
-import { checkBooks } from '../../ledger/index.ts';
-import { route } from '../../platform/api/routes.ts';
+import { readTotals } from '../../ledger/index.ts';
 import type { Feature } from '../feature.ts';
+import { booksRoutes } from './books-routes.ts';
+import { rollUpTrading } from './daily-trading.ts';
+import { migrations } from './tables.ts';
+import { todayRoutes } from './today-routes.ts';
+
+export { readAttention } from './today-routes.ts';
 
 export const reports: Feature = {
   name: 'reports',
-  routes(api, { db, features }) {
-    api.get(
-      '/operator/books/check',
-      route(['finance'], 'Recompute the books', {
-        response: { 200: z.object({ ok: z.boolean(), problems: z.array(z.string()) }) },
-      }),
-      () =>
-        checkBooks(
-          db,
-          features.flatMap(({ books }) => books ?? []),
-        ),
-    );
+  migrations,
+  jobs: [rollUpTrading],
+  routes(api, services) {
+    todayRoutes(api, services);
+    booksRoutes(api, services);
+  },
+  async alerts({ db }) {
+    const total = await readTotals(db);
+    const short = -total('bank', 'rial') - total('gateway', 'rial') < total('wallet', 'rial') + total('paya', 'rial');
+    return short
+      ? [
+          {
+            name: 'cash_short',
+            page: 'books',
+            text: {
+              en: "Cash does not cover customers' wallets.",
+              fa: 'نقدینگی، موجودی کیف پول مشتریان را پوشش نمی‌دهد.',
+            },
+          },
+        ]
+      : [];
   },
 };

@@ -13,12 +13,24 @@ import { isOpen, type Order } from './tables.ts';
 /** Large enough to fill quickly, and small enough that its customers' own orders barely wait. */
 const CHUNK = 500;
 
+/** The three queues of a metal, each with an index in its order. Sells go first, since they free metal for the buys. */
+const queues = [
+  { side: 'sell', column: 'stop_price', crosses: '>=', best: 'desc' },
+  { side: 'sell', column: 'limit_price', crosses: '<=', best: 'asc' },
+  { side: 'buy', column: 'limit_price', crosses: '>=', best: 'desc' },
+] as const;
+
+type Queue = (typeof queues)[number];
 type Crossed = Pick<Order, 'id' | 'user_id'>[];
 
 /** Resting orders wait for the source market: the dealer's own quote while it is shut fills and triggers none. */
 function fillPrice(market: Market, metal: Metal, side: Side, moment: Moment): PricePerGram | undefined {
   const price = tradablePrice(market, metal, side, moment);
   return price instanceof Refusal || market[metal]?.closed_since ? undefined : price;
+}
+
+function isCrossed({ side, limit_price, stop_price }: Order, price: PricePerGram): boolean {
+  return limit_price ? isWithin(side, price, limit_price) : stop_price !== null && price <= stop_price;
 }
 
 /** Each order is read again under its customer's lock, against the price of that moment. Answers how many are now done with. */
@@ -38,10 +50,9 @@ const fillOrders = defineCommand<Crossed, { market: Market; orders: Map<string, 
     let done = 0;
     for (const { id } of crossed) {
       const order = loaded.orders.get(id);
-      if (order?.limit_price && (order.status === 'open' || order.status === 'partial')) {
+      if (order?.status === 'open' || order?.status === 'partial') {
         const price = fillPrice(loaded.market, order.metal, order.side, decision);
-        if (!price || !isWithin(order.side, price, order.limit_price)) break;
-        const trade = fillOrder(changes, order, price, changes.newId());
+        const trade = price && isCrossed(order, price) && fillOrder(changes, order, price, changes.newId());
         if (!trade) break;
         changes.update(
           'orders',
@@ -57,26 +68,31 @@ const fillOrders = defineCommand<Crossed, { market: Market; orders: Map<string, 
   },
 });
 
-/** Best limit first, then oldest. It reads the front of an index, so resting orders that do not cross cost nothing. */
-function findCrossed(db: Db, metal: Metal, side: Side, price: PricePerGram): Promise<Crossed> {
+/** Best price first, then oldest. It reads the front of an index, so resting orders that do not cross cost nothing. */
+function findCrossed(
+  db: Db,
+  metal: Metal,
+  { side, column, crosses, best }: Queue,
+  price: PricePerGram,
+): Promise<Crossed> {
   return db
     .selectFrom('orders')
     .select(['id', 'user_id'])
     .where(isOpen)
     .where('side', '=', side)
     .where('metal', '=', metal)
-    .where('limit_price', side === 'buy' ? '>=' : '<=', price)
-    .orderBy('limit_price', side === 'buy' ? 'desc' : 'asc')
+    .where(column, crosses, price)
+    .orderBy(column, best)
     .orderBy('id')
     .limit(CHUNK)
     .execute();
 }
 
-async function fillSide({ db, clock, settings, runner }: Services, metal: Metal, side: Side): Promise<void> {
+async function fillQueue({ db, clock, settings, runner }: Services, metal: Metal, queue: Queue): Promise<void> {
   for (;;) {
-    const price = fillPrice(await loadMarket(db), metal, side, { now: clock.now(), settings });
+    const price = fillPrice(await loadMarket(db), metal, queue.side, { now: clock.now(), settings });
     if (!price) return;
-    const crossed = await findCrossed(db, metal, side, price);
+    const crossed = await findCrossed(db, metal, queue, price);
     if (crossed.length === 0 || (await runner.run(fillOrders, crossed, systemCaller())) < CHUNK) return;
   }
 }
@@ -86,7 +102,6 @@ export const fillCrossedOrders: Job<Services> = {
   name: 'trading.fillCrossedOrders',
   everySeconds: 5,
   async run(services) {
-    // Sells go first, since they free metal for the buys.
-    for (const side of ['sell', 'buy'] as const) for (const metal of metals) await fillSide(services, metal, side);
+    for (const queue of queues) for (const metal of metals) await fillQueue(services, metal, queue);
   },
 };

@@ -50,7 +50,7 @@ export function fillOrder(changes: Changes, order: Order, price: PricePerGram, t
     : smaller(order.locked - figures.totalRial, needed(order, remaining - milligrams, order.limit_price ?? price));
 
   changes.unlock(userId, lockedAsset(order), order.locked - stillLocked);
-  postTrade(changes, { id: tradeId, userId, metal, side, milligrams, price, sourceId: order.id, ...figures });
+  postTrade(changes, { id: tradeId, userId, metal, side, milligrams, price, orderId: order.id, ...figures });
   order.locked = stillLocked;
   order.filled_milligrams += milligrams;
   order.status = complete ? 'filled' : 'partial';

@@ -4,10 +4,9 @@ import { routes } from './routes.ts';
 import * as settings from './settings.ts';
 import { books, migrations } from './tables.ts';
 
-export { orderSchema } from './order-view.ts';
+export { type Desk, decideMarketOrder, loadDesk } from './place-order.ts';
 export { postTrade } from './post-trade.ts';
-export { listOrders } from './read-orders.ts';
-export { priceMoved } from './refusals.ts';
+
 export { commissionRate, minimumOrder } from './settings.ts';
 
 export const trading: Feature = {

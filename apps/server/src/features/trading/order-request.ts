@@ -13,6 +13,7 @@ export const orderRequest = z
       .optional()
       .meta({ description: 'The most to pay on a buy, or the least to receive on a sell' }),
     limitPrice: field.price.optional(),
+    stopPrice: field.price.optional(),
     worstPrice: field.price.optional().meta({ description: 'A market order is refused rather than filled past this' }),
   })
   .refine(
@@ -30,6 +31,17 @@ export const orderRequest = z
         fa: 'قیمت دلخواه فقط برای سفارش با قیمت دلخواه لازم است.',
       },
       'limitPrice',
+    ),
+  )
+  .refine(
+    ({ type, side, stopPrice }) =>
+      type === 'stop' ? side === 'sell' && stopPrice !== undefined : stopPrice === undefined,
+    saying(
+      {
+        en: 'A stop price belongs to a stop-loss, which is a sell.',
+        fa: 'قیمت حد ضرر فقط برای سفارش فروش با حد ضرر است.',
+      },
+      'stopPrice',
     ),
   );
 

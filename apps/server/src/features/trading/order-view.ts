@@ -13,6 +13,7 @@ export const orderSchema = z
     grams: wire.grams,
     filledGrams: wire.grams,
     limitPrice: wire.price.nullable(),
+    stopPrice: wire.price.nullable(),
     lockedRial: wire.rial,
     createdAt: wire.instant,
     trades: z.array(
@@ -40,6 +41,7 @@ export function orderView(order: Order, trades: Trade[]): OrderView {
     grams: toGrams(order.milligrams),
     filledGrams: toGrams(order.filled_milligrams),
     limitPrice: order.limit_price === null ? null : Number(order.limit_price),
+    stopPrice: order.stop_price === null ? null : Number(order.stop_price),
     lockedRial: String(order.side === 'buy' ? order.locked : 0n),
     createdAt: order.created_at.toISOString(),
     trades: trades.map((trade) => ({

@@ -9,8 +9,8 @@ export interface Deal extends TradeFigures {
   side: Side;
   milligrams: Milligrams;
   price: PricePerGram;
-  /** The order or facility that the trade serves. */
-  sourceId: string;
+  /** Null for a facility's purchase or sale. */
+  orderId: string | null;
 }
 
 /** Swaps rials for metal between a customer and the dealer. The caller has checked the balances and the vault. */
@@ -39,6 +39,6 @@ export function postTrade(changes: Changes, deal: Deal): void {
     milligrams,
     price,
     commission_rial: commissionRial,
-    source_id: deal.sourceId,
+    source_id: deal.orderId,
   });
 }

@@ -20,3 +20,11 @@ export function tooManyOpenOrders(maximum: number): Refusal {
   const fa = `حداکثر ${formatDigits(String(maximum), 'fa')} سفارش باز می‌توانید داشته باشید. برای ثبت سفارش تازه، یکی را لغو کنید.`;
   return refuse(422, 'too_many_open_orders', { en, fa }, { maximum });
 }
+
+export function stopAboveMarket(sell: PricePerGram): Refusal {
+  const text = {
+    en: `A stop price must be under the sell price, which is ${formatRial(sell, 'en')}.`,
+    fa: `حد ضرر باید کمتر از قیمت فروش، یعنی ${formatRial(sell, 'fa')} باشد.`,
+  };
+  return refuse(422, 'stop_above_market', text, { price: Number(sell) });
+}

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { BooksRules } from '../../ledger/index.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 
-export const orderTypes = ['market', 'limit'] as const;
+export const orderTypes = ['market', 'limit', 'stop'] as const;
 export const orderStatuses = ['open', 'partial', 'filled', 'cancelled', 'rejected'] as const;
 
 export interface Order {
@@ -16,6 +16,8 @@ export interface Order {
   milligrams: Milligrams;
   filled_milligrams: Milligrams;
   limit_price: PricePerGram | null;
+  /** A stop-loss sells, at whatever the price then is, once `sell` is at or under this. */
+  stop_price: PricePerGram | null;
   /** The rate in force when it was placed. */
   commission_ppm: Ppm;
   /** What it still holds back: rials on a buy, milligrams on a sell. */
@@ -55,6 +57,7 @@ export const migrations: Migrations = {
       commission_ppm bigint not null,
       locked bigint not null,
       limit_price bigint,
+      stop_price bigint,
       metal text not null,
       side text not null,
       type text not null,
@@ -65,6 +68,8 @@ export const migrations: Migrations = {
     create index open_orders on orders (user_id, id) where status in ('open', 'partial');
     create index open_buys on orders (metal, limit_price desc, id) where status in ('open', 'partial') and side = 'buy';
     create index open_sells on orders (metal, limit_price, id) where status in ('open', 'partial') and side = 'sell';
+
+    create index open_stops on orders (metal, stop_price desc, id) where status in ('open', 'partial') and stop_price is not null;
 
     create table trades (
       id uuid primary key,

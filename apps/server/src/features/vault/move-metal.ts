@@ -1,8 +1,8 @@
 import { formatGrams, type Language, metalName } from '@goldsilver/domain/format';
-import { type Metal, metals, sum } from '@goldsilver/domain/money';
+import { type Metal, type Milligrams, metals, sum } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { type Changes, defineCommand, line } from '../../ledger/index.ts';
+import { type Changes, type Decision, defineCommand, type EntryKind, line } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { refuse } from '../../platform/refusal.ts';
@@ -109,3 +109,17 @@ export const vaultMovement = defineApproval({
   describe: ({ movements }) => ({ en: describe(movements, 'en'), fa: describe(movements, 'fa') }),
   apply: ({ runner }, { movements }, caller) => runner.run(moveMetal, movements, caller),
 });
+
+/** A customer's metal leaves custody: out of their holding, and out of the vault. */
+export function releaseFromCustody(
+  { changes, settings }: Decision<unknown>,
+  kind: EntryKind,
+  what: { userId: string; metal: Metal; milligrams: Milligrams; receipt: string; serials?: string[] },
+): void {
+  const { userId, metal, milligrams, receipt, serials = [] } = what;
+  changes.post(kind, [line.holding(userId, metal, -milligrams), line.dealer('vault', metal, milligrams)]);
+  const movement = { metal, purity: finenessOf(metal, settings), receipt, cost_rial: 0n };
+  recordMovement(changes, { ...movement, milligrams: -milligrams, weight_milligrams: milligrams, serial: null });
+  // These rows weigh nothing: they only take the bars off the vault's list.
+  for (const serial of serials) recordMovement(changes, { ...movement, milligrams: 0n, weight_milligrams: 0n, serial });
+}

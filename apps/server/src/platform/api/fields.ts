@@ -24,6 +24,15 @@ export function typed<Value>(parse: (text: string) => Parsed<Value>): z.ZodType<
     });
 }
 
+/** `HH:mm` in Tehran. */
+const time = z
+  .string()
+  .transform((text) => toLatinDigits(text).trim().padStart(5, '0'))
+  .refine(
+    (text) => /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(text),
+    saying({ en: 'Enter a time such as 08:00.', fa: 'ساعت را مانند ۰۸:۰۰ وارد کنید.' }),
+  );
+
 const aboveZero = saying({ en: 'Enter an amount above zero.', fa: 'مقداری بیشتر از صفر وارد کنید.' });
 
 /** Fields of requests and settings. Amounts come out as bigint: grams as milligrams, and a percentage as parts per million. */
@@ -44,14 +53,14 @@ export const field = {
     )
     .transform((text) => BigInt(Math.round(Number(text) * 10 ** PERCENT_PLACES))),
   day: typed(parseDate),
-  /** `HH:mm` in Tehran. */
-  time: z
+  time,
+  /** Several times in one text, put in order. */
+  times: z
     .string()
-    .transform((text) => toLatinDigits(text).trim().padStart(5, '0'))
-    .refine(
-      (text) => /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(text),
-      saying({ en: 'Enter a time such as 08:00.', fa: 'ساعت را مانند ۰۸:۰۰ وارد کنید.' }),
-    ),
+    .max(1_000)
+    .transform((text) => text.split(/[\s,،]+/).filter(Boolean))
+    .pipe(z.array(time).min(1))
+    .transform((times) => times.sort()),
   instant: z.iso.datetime({ offset: true }).transform((text) => new Date(text)),
   /** Free text, trimmed and not empty. */
   text: (maxLength: number): z.ZodString =>
@@ -85,3 +94,11 @@ export const wire = {
 export const done = { 200: z.object({}) };
 
 export const reasonBody = z.object({ reason: field.text(500) });
+
+/** When each state was reached. */
+export const timelineSchema = z.record(z.string(), wire.instant);
+export type Timeline = Record<string, string>;
+
+export function reached(timeline: Timeline, state: string, now: Date): Timeline {
+  return { ...timeline, [state]: now.toISOString() };
+}

@@ -1,0 +1,180 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { operatorCaller, transactionNames } from '../../ledger/index.ts';
+import { done, field, idParams, reasonBody, wire } from '../../platform/api/fields.ts';
+import { column } from '../../platform/api/list-columns.ts';
+import { listRoute } from '../../platform/api/list-route.ts';
+import { type Api, needsRequestId, roles, route } from '../../platform/api/routes.ts';
+import { audited } from '../../platform/audited.ts';
+import { newId } from '../../platform/ids.ts';
+import type { Services } from '../feature.ts';
+import { freezeAccount, getUser, kycStates } from '../identity/index.ts';
+import { approvalSchema, propose } from '../operators/index.ts';
+import { portfolioSchema, readPortfolio } from '../portfolio/index.ts';
+import { adjustmentRequest, balanceAdjustment } from './adjust-balance.ts';
+import { matchingCustomers } from './search.ts';
+
+const NOTES_SHOWN = 100;
+
+const customerSchema = z
+  .object({
+    id: wire.id,
+    phone: z.string(),
+    fullName: z.string().nullable(),
+    nationalId: z.string().nullable(),
+    birthDate: wire.day.nullable(),
+    kycState: z.enum(kycStates),
+    frozen: z.boolean(),
+    holdUntil: wire.instant.nullable(),
+    createdAt: wire.instant,
+    portfolio: portfolioSchema,
+    notes: z.array(z.object({ id: wire.id, author: z.string(), text: z.string(), at: wire.instant })),
+  })
+  .meta({ id: 'Customer' });
+
+export function routes(api: Api, services: Services): void {
+  const { db, clock } = services;
+
+  listRoute(api, services, {
+    url: '/operator/customers',
+    roles,
+    summary: 'Customers. `q` is a mobile number, national ID, tracking number or name',
+    columns: {
+      fullName: column.customer,
+      phone: column.phone,
+      nationalId: column.code('National ID', 'کد ملی'),
+      kycState: column.state({
+        none: { en: 'Not started', fa: 'شروع‌نشده' },
+        pending: { en: 'Waiting', fa: 'در انتظار' },
+        verified: { en: 'Verified', fa: 'تأییدشده' },
+        rejected: { en: 'Rejected', fa: 'ردشده' },
+      }),
+      createdAt: column.instant('Joined', 'عضویت'),
+      customerId: column.hidden,
+    },
+    source: (
+      q,
+    ) => sql`select id, id as "customerId", full_name as "fullName", phone, national_id as "nationalId", kyc_state as "kycState", created_at as "createdAt"
+      from users where ${q ? sql`id = any(array(${matchingCustomers(q)}))` : true}`,
+  });
+
+  api.get(
+    '/operator/customers/:id',
+    route(roles, 'A customer, with balances and notes', { params: idParams, response: { 200: customerSchema } }),
+    async ({ params: { id } }) => {
+      const notes = db
+        .selectFrom('customer_notes')
+        .innerJoin('operators', 'operators.id', 'operator_id')
+        .select(['customer_notes.id', 'name as author', 'text', 'at'])
+        .where('user_id', '=', id)
+        .orderBy('customer_notes.id', 'desc')
+        .limit(NOTES_SHOWN);
+      const [user, portfolio, written] = await Promise.all([getUser(db, id), readPortfolio(db, id), notes.execute()]);
+      return {
+        id,
+        portfolio,
+        phone: user.phone,
+        fullName: user.full_name,
+        nationalId: user.national_id,
+        birthDate: user.birth_date,
+        kycState: user.kyc_state,
+        frozen: user.frozen_at !== null,
+        holdUntil: user.hold_until && user.hold_until > clock.now() ? user.hold_until.toISOString() : null,
+        createdAt: user.created_at.toISOString(),
+        notes: written.map((note) => ({ ...note, at: note.at.toISOString() })),
+      };
+    },
+  );
+
+  api.post(
+    '/operator/customers/:id/notes',
+    route(roles, 'Add a note', { params: idParams, body: z.object({ text: field.text(2_000) }), response: done }),
+    ({ params, body, operator }) =>
+      audited(services, operator, 'customers.note', async (trx, now) => {
+        await trx
+          .insertInto('customer_notes')
+          .values({
+            id: newId(now),
+            user_id: (await getUser(trx, params.id)).id,
+            operator_id: operator.id,
+            at: now,
+            ...body,
+          })
+          .execute();
+        return { subjectId: params.id, after: body };
+      }),
+  );
+
+  api.post(
+    '/operator/customers/:id/freeze',
+    route(['compliance', 'support'], 'Freeze an account, until an identity review', {
+      params: idParams,
+      body: reasonBody,
+      response: done,
+    }),
+    ({ params, body, operator }) =>
+      audited(services, operator, 'customers.freeze', async (trx, now) => {
+        await freezeAccount(trx, params.id, now);
+        return { subjectId: params.id, after: { frozen: true, ...body } };
+      }),
+  );
+
+  api.post(
+    '/operator/customers/:id/adjust',
+    route(
+      ['finance'],
+      'Propose correcting a balance',
+      { params: idParams, body: adjustmentRequest, response: { 200: approvalSchema } },
+      needsRequestId,
+    ),
+    async (request) => {
+      const { id, phone } = await getUser(db, request.params.id);
+      return propose(
+        services,
+        balanceAdjustment,
+        { userId: id, phone, adjustment: JSON.parse(request.rawBody) },
+        operatorCaller(request),
+      );
+    },
+  );
+
+  listRoute(api, services, {
+    url: '/operator/transactions',
+    roles,
+    summary: "Customers' History",
+    columns: {
+      tracking: column.tracking,
+      type: column.choice('Type', 'نوع', transactionNames),
+      amountRial: column.amount,
+      metal: column.metal,
+      grams: column.weight,
+      price: column.rial('Price', 'قیمت'),
+      status: column.state({
+        pending: { en: 'Pending', fa: 'در انتظار' },
+        settled: { en: 'Completed', fa: 'انجام‌شده' },
+        failed: { en: 'Not completed', fa: 'انجام‌نشده' },
+      }),
+      createdAt: column.time,
+      customerId: column.hidden,
+    },
+    source: () =>
+      sql`select id, id as tracking, type, amount_rial as "amountRial", metal, milligrams as grams, price, status, created_at as "createdAt", user_id as "customerId" from transactions`,
+  });
+
+  listRoute(api, services, {
+    url: '/operator/orders',
+    roles,
+    summary: 'Open orders',
+    columns: {
+      tracking: column.tracking,
+      side: column.choice('Side', 'سمت', { buy: transactionNames.buy, sell: transactionNames.sell }),
+      metal: column.metal,
+      grams: column.weight,
+      price: column.rial('Price', 'قیمت'),
+      createdAt: column.time,
+      customerId: column.hidden,
+    },
+    source: () =>
+      sql`select id, id as tracking, side, metal, milligrams - filled_milligrams as grams, coalesce(limit_price, stop_price) as price, created_at as "createdAt", user_id as "customerId" from orders where status in ('open', 'partial')`,
+  });
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { type DealerAccount, defineCommand, line } from '../../ledger/index.ts';
+import { field } from '../../platform/api/fields.ts';
+import { refuse } from '../../platform/refusal.ts';
+import { bankMovementKinds } from './tables.ts';
+
+export const bankMovementRequest = z.object({
+  kind: z.enum(bankMovementKinds),
+  amountRial: field.rial,
+  day: field.day.meta({ description: "For a gateway's settlement, the day of the deposits that it pays" }),
+  reference: field.text(100),
+});
+
+/** The other side of each kind, and whether money enters the bank account. None touches a customer. */
+const otherSides: Record<(typeof bankMovementKinds)[number], [DealerAccount, 1n | -1n]> = {
+  gateway_settlement: ['gateway', 1n],
+  capital_in: ['capital', 1n],
+  capital_out: ['capital', -1n],
+  expense: ['expenses', -1n],
+  vat_paid: ['vat', -1n],
+};
+
+export const recordBankMovement = defineCommand<z.output<typeof bankMovementRequest>, boolean, { id: string }>({
+  name: 'reports.bankMovement',
+  guard: 'spend',
+  locksTotals: true,
+  load: async (db, [{ input }]) =>
+    (
+      await db
+        .selectFrom('bank_movements')
+        .select('id')
+        .where('kind', '=', input.kind)
+        .where('reference', '=', input.reference)
+        .execute()
+    ).length > 0,
+  decide(movement, { loaded: known, changes }) {
+    if (known)
+      return refuse(422, 'already_recorded', {
+        en: 'That reference is already recorded.',
+        fa: 'این شمارهٔ سند پیش‌تر ثبت شده است.',
+      });
+    const { kind, amountRial, day, reference } = movement;
+    const [id, [account, inward]] = [changes.newId(), otherSides[kind]];
+    changes.post(
+      'bank',
+      [line.dealer('bank', 'rial', -inward * amountRial), line.dealer(account, 'rial', inward * amountRial)],
+      id,
+    );
+    changes.insert('bank_movements', { id, kind, amount_rial: amountRial, day, reference });
+    changes.audit = { subjectId: id, after: movement };
+    return { id };
+  },
+});

@@ -1,0 +1,27 @@
+import type { Day } from '@goldsilver/domain/calendar';
+import type { Rial } from '@goldsilver/domain/money';
+import type { Migrations } from '../../platform/database/tables.ts';
+
+export const bankMovementKinds = ['gateway_settlement', 'capital_in', 'capital_out', 'expense', 'vat_paid'] as const;
+
+declare module '../../platform/database/tables.ts' {
+  interface Tables {
+    bank_movements: {
+      id: string;
+      kind: (typeof bankMovementKinds)[number];
+      amount_rial: Rial;
+      day: Day;
+      reference: string;
+    };
+    daily_trading: { day: Day; volume_rial: Rial; commission_rial: Rial; counted_until: Date };
+  }
+}
+
+export const migrations: Migrations = {
+  '0170_reports': `
+    create table bank_movements (id uuid primary key, kind text not null, amount_rial bigint not null, day date not null, reference text not null);
+    create index on bank_movements (day);
+    create unique index one_movement_for_each_reference on bank_movements (kind, reference);
+
+    create table daily_trading (day date primary key, volume_rial bigint not null, commission_rial bigint not null, counted_until timestamptz not null);`,
+};

@@ -1,0 +1,75 @@
+import { addDays, tehranDay } from '@goldsilver/domain/calendar';
+import { type Metal, toGrams } from '@goldsilver/domain/money';
+import { type Statement, signStatement } from '@goldsilver/domain/reserves';
+import { sql } from 'kysely';
+import { LONGEST_COMMIT_MS } from '../../ledger/index.ts';
+import type { Db } from '../../platform/database/tables.ts';
+import type { Job } from '../../platform/jobs.ts';
+import type { Services } from '../feature.ts';
+import { barsInVault, readCover } from '../vault/index.ts';
+import { buildTree } from './build-tree.ts';
+import { NOTHING_SEALED, sealPostings } from './seal-postings.ts';
+
+/** Statements stay for good. What is needed to make a customer's proof is large, and stays this long. */
+const PROOF_DAYS = 7;
+
+export async function latestStatement(db: Db): Promise<Statement | undefined> {
+  return (
+    await db.selectFrom('reserve_statements').select('statement').orderBy('date', 'desc').limit(1).executeTakeFirst()
+  )?.statement;
+}
+
+/** Numbered bars one by one, and the receipts of metal that came in without a number. */
+async function listBars(db: Db, metal: Metal): Promise<Statement['items'][number]['bars']> {
+  const { rows } = await sql<{ serial: string | null; milligrams: bigint; receipt: string }>`
+    select serial, milligrams, receipt from (${barsInVault}) bars where metal = ${metal}
+    union all
+    select null, sum(milligrams)::int8, receipt from vault_movements where metal = ${metal} and serial is null and milligrams > 0 group by receipt`.execute(
+    db,
+  );
+  return rows.map(({ serial, milligrams, receipt }) => ({ serial, receipt, grams: toGrams(milligrams) }));
+}
+
+/** The first run after Tehran's midnight reads one snapshot, and takes no lock that a trade wants. */
+export const publishStatement: Job<Services> = {
+  name: 'reserves.publish',
+  everySeconds: 60,
+  async run({ db, clock, keys }) {
+    const now = clock.now();
+    const [date, previous] = [tehranDay(now), await latestStatement(db)];
+    if (previous && previous.date >= date) return;
+
+    await db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute(async (trx) => {
+        const items: Statement['items'] = [];
+        for (const { metal, held, owed } of await readCover(trx)) {
+          const root = await buildTree(trx, date, metal);
+          if (root.sum !== owed)
+            throw new Error(`Customers' ${metal} adds up to ${root.sum} mg, and the books say ${owed}`);
+          items.push({
+            metal,
+            owedGrams: toGrams(owed),
+            heldGrams: toGrams(held),
+            root: root.hash,
+            bars: await listBars(trx, metal),
+          });
+        }
+        const sealedUntil = new Date(now.getTime() - LONGEST_COMMIT_MS);
+        const figures = {
+          date,
+          takenAt: now.toISOString(),
+          items,
+          seal: await sealPostings(trx, previous ?? NOTHING_SEALED, sealedUntil),
+          sealedUntil: sealedUntil.toISOString(),
+        };
+        await trx
+          .insertInto('reserve_statements')
+          .values({ date, statement: signStatement(figures, keys.derive('reserves').export()) })
+          .execute();
+      });
+    for (const table of ['reserve_leaves', 'reserve_nodes'] as const)
+      await db.deleteFrom(table).where('date', '<=', addDays(date, -PROOF_DAYS)).execute();
+  },
+};

@@ -1,0 +1,2 @@
+export * from './sum-tree.ts';
+export * from './verify.ts';
