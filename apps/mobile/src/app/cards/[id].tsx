@@ -1,0 +1,4 @@
+import { CardScreen } from '~/features/cards/card-screens';
+import { gated } from '~/features/identity/gate';
+
+export default gated('signed-in', CardScreen);

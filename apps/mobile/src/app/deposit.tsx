@@ -1,0 +1,4 @@
+import { DepositScreen } from '~/features/deposits/deposit-screens';
+import { gated } from '~/features/identity/gate';
+
+export default gated('verified', DepositScreen);

@@ -1,0 +1,4 @@
+import { FacilityDetailScreen } from '~/features/facility/facility-screens';
+import { gated } from '~/features/identity/gate';
+
+export default gated('signed-in', FacilityDetailScreen);

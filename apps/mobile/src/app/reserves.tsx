@@ -1,0 +1,1 @@
+export { ReservesScreen as default } from '~/features/reserves/reserves-screen';

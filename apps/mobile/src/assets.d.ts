@@ -1,0 +1,8 @@
+declare module '*.ttf' {
+  const font: number;
+  export default font;
+}
+declare module '*.woff2' {
+  const font: string;
+  export default font;
+}

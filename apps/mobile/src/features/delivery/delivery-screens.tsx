@@ -1,0 +1,140 @@
+import { fromGrams, toGrams } from '@goldsilver/domain/money';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { api } from '~/api/client';
+import { POLL_MS, useGet, useOnline } from '~/api/hooks';
+import { addressText, useAddress } from '~/features/addresses/use-address';
+import { CancelButton } from '~/features/confirm/cancel-button';
+import { confirm } from '~/features/confirm/confirmation';
+import { HoldNotice } from '~/features/identity/gate';
+import { useMetalAmount } from '~/features/portfolio/metal-amount';
+import { HaltNotice } from '~/features/prices/halt-notice';
+import { useShipmentWords } from '~/features/store/shipment-words';
+import {
+  Badge,
+  Button,
+  Facts,
+  Hint,
+  Loaded,
+  Plate,
+  Receipt,
+  Row,
+  Screen,
+  Section,
+  Text,
+  Timeline,
+  useFormat,
+  useId,
+} from '~/ui';
+
+export function DeliveryScreen(): ReactNode {
+  const { t } = useLingui();
+  const [format, online, address, words] = [useFormat(), useOnline(), useAddress(), useShipmentWords()];
+  const [rules, deliveries] = [useGet('/deliveries/rules').data, useGet('/deliveries').data?.items ?? []];
+  const { metal, milligrams, control } = useMetalAmount(
+    rules && { gold: fromGrams(rules.minimumGrams.gold), silver: fromGrams(rules.minimumGrams.silver) },
+  );
+
+  const review = (): void =>
+    address.withAddress((to) => {
+      if (!milligrams || !rules) return;
+      const [grams, name, city, fee] = [
+        format.grams(milligrams),
+        format.metal(metal),
+        to.city,
+        format.money(rules.feeRial),
+      ];
+      confirm({
+        title: t`Physical delivery`,
+        sentence: t`We send ${grams} of your ${name} to ${city}, for a fee of ${fee}.`,
+        amountRial: BigInt(rules.feeRial),
+        receiptPath: '/deliveries',
+        send: (proof) =>
+          api.post('/deliveries', { ...proof, body: { metal, grams: toGrams(milligrams), address: to } }),
+      });
+    });
+
+  return (
+    <Screen
+      title={t`Physical delivery`}
+      footer={
+        <Button label={t`Continue`} disabled={!online || !milligrams || !rules} onPress={review} testID="review" />
+      }
+    >
+      <HaltNotice scope="delivery" />
+      <HoldNotice />
+      {deliveries.length > 0 ? (
+        <Section>
+          {deliveries.map((row) => (
+            <Row
+              key={row.id}
+              label={`${format.grams(row.grams)} ${format.metal(row.metal)}`}
+              value={<Badge label={words[row.state].title} tone={words[row.state].tone} />}
+              to={`/deliveries/${row.id}`}
+              testID="delivery"
+            />
+          ))}
+        </Section>
+      ) : null}
+      {control}
+      {rules ? <Facts facts={[[t`Delivery fee`, format.money(rules.feeRial), 'fee']]} /> : null}
+      <Hint>{t`Metal travels as standard bars. Whatever does not fit a bar stays in your account.`}</Hint>
+      {address.control}
+    </Screen>
+  );
+}
+
+export function DeliveryDetailScreen(): ReactNode {
+  const { t } = useLingui();
+  const [format, words, path] = [useFormat(), useShipmentWords(), { id: useId() }];
+  const query = useGet('/deliveries/{id}', { path, refetchInterval: POLL_MS });
+  const cancel = (
+    <CancelButton
+      label={t`Cancel the delivery`}
+      sentence={t`The metal and the fee are yours to use again.`}
+      send={(proof) => api.post('/deliveries/{id}/cancel', { path, ...proof })}
+    />
+  );
+  return (
+    <Screen
+      title={t`Physical delivery`}
+      footer={(query.data?.state === 'requested' || query.data?.state === 'preparing') && cancel}
+    >
+      <Loaded query={query}>
+        {(row) => (
+          <Receipt
+            {...row}
+            {...words[row.state]}
+            facts={[
+              [t`Weight`, `${format.grams(row.grams)} ${format.metal(row.metal)}`],
+              [t`Delivery fee`, format.money(row.feeRial)],
+              [t`Deliver to`, addressText(row.address)],
+              [t`Serial numbers`, row.serials && format.code(row.serials)],
+              [t`Parcel number`, row.shipmentCode && format.code(row.shipmentCode)],
+            ]}
+          >
+            {row.handoverCode ? (
+              <Plate label={t`Hand-over code`}>
+                <Text bold size="figure" colour="onPlate" testID="handover-code">
+                  {format.code(row.handoverCode)}
+                </Text>
+                <Text
+                  size="small"
+                  colour="onPlateMuted"
+                >{t`Give it to the courier only when the parcel is in your hands.`}</Text>
+              </Plate>
+            ) : null}
+            {row.state === 'cancelled' ? null : (
+              <Timeline
+                steps={(['requested', 'preparing', 'shipped', 'delivered'] as const).map((state) => [
+                  words[state].title,
+                  row.timeline[state],
+                ])}
+              />
+            )}
+          </Receipt>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

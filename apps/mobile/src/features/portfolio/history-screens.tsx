@@ -1,0 +1,156 @@
+import { formatPercent } from '@goldsilver/domain/format';
+import { parseDate } from '@goldsilver/domain/typing';
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useGet, usePages } from '~/api/hooks';
+import {
+  Button,
+  Choices,
+  Empty,
+  FormField,
+  IconButton,
+  Loaded,
+  PagedList,
+  Receipt,
+  Screen,
+  Sheet,
+  useDayHint,
+  useFormat,
+  useId,
+} from '~/ui';
+import { type Transaction, TransactionRow, useTypeNames } from './transaction-row';
+
+interface Filters {
+  type?: Transaction['type'];
+  from?: string;
+  to?: string;
+}
+
+const receipts: Partial<Record<Transaction['type'], string>> = {
+  buy: '/orders',
+  sell: '/orders',
+  deposit: '/deposits',
+  withdraw: '/withdrawals',
+  transferOut: '/transfers',
+  facility: '/facilities',
+  instalment: '/facilities',
+  storePurchase: '/store-orders',
+  delivery: '/deliveries',
+};
+
+function FilterSheet({ filters, onChange }: { filters: Filters; onChange(filters: Filters): void }): ReactNode {
+  const { t } = useLingui();
+  const { control, handleSubmit } = useForm<Filters>({ defaultValues: filters });
+  const [type, setType] = useState<Transaction['type'] | 'all'>(filters.type ?? 'all');
+  const hint = useDayHint();
+  return (
+    <Sheet title={t`Filter`} onClose={() => onChange(filters)}>
+      <Choices
+        chips
+        label={t`Type`}
+        testID="type"
+        value={type}
+        onChange={setType}
+        options={{ all: t`All`, ...useTypeNames() }}
+      />
+      <FormField control={control} name="from" label={t`From`} parse={parseDate} hint={hint} numeric optional />
+      <FormField control={control} name="to" label={t`To`} parse={parseDate} hint={hint} numeric optional />
+      <Button
+        label={t`Show`}
+        onPress={handleSubmit(({ from, to }) => onChange({ from, to, type: type === 'all' ? undefined : type }))}
+        testID="apply-filter"
+      />
+    </Sheet>
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useLingui();
+  const [filters, setFilters] = useState<Filters>({});
+  const [filtering, setFiltering] = useState(false);
+  const filtered = Object.values(filters).some(Boolean);
+  return (
+    <Screen
+      title={t`History`}
+      scrolls={false}
+      tools={
+        <IconButton
+          icon="filter"
+          label={t`Filter`}
+          marked={filtered}
+          onPress={() => setFiltering(true)}
+          testID="filter"
+        />
+      }
+    >
+      <PagedList
+        pages={usePages('/transactions', { query: filters })}
+        header={
+          filtered && (
+            <Button
+              kind="quiet"
+              icon="close"
+              label={t`Clear the filter`}
+              onPress={() => setFilters({})}
+              testID="clear-filter"
+            />
+          )
+        }
+        empty={
+          <Empty
+            icon="history"
+            title={t`Nothing here yet`}
+            text={t`Every deposit, trade and withdrawal is listed here.`}
+          />
+        }
+      >
+        {(transaction) => <TransactionRow transaction={transaction} />}
+      </PagedList>
+      {filtering ? (
+        <FilterSheet
+          filters={filters}
+          onChange={(next) => {
+            setFilters(next);
+            setFiltering(false);
+          }}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+export function TransactionScreen(): ReactNode {
+  const { t } = useLingui();
+  const [format, names] = [useFormat(), useTypeNames()];
+  const query = useGet('/transactions/{id}', { path: { id: useId() } });
+  const source = query.data?.sourceId && receipts[query.data.type];
+  return (
+    <Screen
+      title={t`Receipt`}
+      footer={
+        source && (
+          <Button kind="plain" label={t`More details`} to={`${source}/${query.data?.sourceId}`} testID="details" />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(row) => (
+          <Receipt
+            {...row}
+            title={names[row.type]}
+            note={{ pending: t`Pending`, settled: t`Completed`, failed: t`Not completed` }[row.status]}
+            tone={({ pending: 'waiting', settled: 'good', failed: 'plain' } as const)[row.status]}
+            facts={[
+              [t`Amount of money`, row.amountRial && format.money(row.amountRial)],
+              [t`Weight`, row.grams && row.metal && `${format.grams(row.grams)} ${format.metal(row.metal)}`],
+              [t`Price of a gram`, row.price !== null && format.money(row.price)],
+              [t`Commission`, row.commissionRial && format.money(row.commissionRial)],
+              [t`Price change since`, row.changePercent && formatPercent(row.changePercent, format.language)],
+            ]}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Metal } from '@goldsilver/domain/money';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import {
+  Banner,
+  Button,
+  Change,
+  Hallmark,
+  Hint,
+  Inline,
+  Money,
+  Padded,
+  Section,
+  Shares,
+  Sparkline,
+  space,
+  Text,
+  useFormat,
+} from '~/ui';
+import { useMetalTitles, useQuote } from './use-quote';
+
+export function PriceSection({ metal }: { metal: Metal }): ReactNode {
+  const { t } = useLingui();
+  const { language } = useFormat();
+  const { price, notLive } = useQuote(metal);
+  const title = useMetalTitles()[metal];
+  if (!price) return null;
+  const notices = [...new Set(price.halts.map(({ notice }) => notice[language]))];
+  return (
+    <Section testID={`price-${metal}`}>
+      <Pressable
+        role="button"
+        onPress={() => router.push(`/chart/${metal}`)}
+        testID={`open-chart-${metal}`}
+        style={({ pressed }) => ({ opacity: pressed ? 0.7 : 1 })}
+      >
+        <Inline style={{ padding: space.l, paddingBottom: space.m }}>
+          <Hallmark metal={metal} />
+          <View style={{ flexShrink: 1 }}>
+            <Text bold size="heading">
+              {metal === 'gold' ? t`18k gold` : title}
+            </Text>
+            <Inline gap="s" style={{ flexWrap: 'wrap', rowGap: 0 }}>
+              <Change percent={price.change24hPercent} testID={`change-${metal}`} />
+              {price.change24hPercent === null ? null : <Hint>{t`in 24 h`}</Hint>}
+            </Inline>
+          </View>
+          <View style={{ flex: 1, minWidth: 56 }}>
+            <Sparkline
+              height={48}
+              label={t`Price chart`}
+              lines={[{ values: price.spark, colour: `${metal}Text` }]}
+              testID={`spark-${metal}`}
+            />
+          </View>
+        </Inline>
+      </Pressable>
+      <Padded style={{ paddingTop: space.m }}>
+        <Shares>
+          {(['buy', 'sell'] as const).map((side) => (
+            <View key={side}>
+              <Hint>{side === 'buy' ? t`Buy, per gram` : t`Sell, per gram`}</Hint>
+              <Money rial={price[side]} testID={`${side}-price-${metal}`} />
+              <View style={{ marginTop: space.s }}>
+                <Button
+                  kind={side === 'buy' && metal === 'gold' ? 'main' : 'plain'}
+                  label={side === 'buy' ? t`Buy` : t`Sell`}
+                  to={`/trade?metal=${metal}&side=${side}`}
+                  testID={`${side}-${metal}`}
+                />
+              </View>
+            </View>
+          ))}
+        </Shares>
+        {[...notices, ...(notLive ? [notLive] : [])].map((notice) => (
+          <Banner key={notice} tone="waiting" testID={`not-live-${metal}`}>
+            {notice}
+          </Banner>
+        ))}
+      </Padded>
+    </Section>
+  );
+}

@@ -1,0 +1,35 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { useGet } from '~/api/hooks';
+import { Directed, Hint, Padded, Row, Section, Sparkline, useFormat } from '~/ui';
+
+/** Shown from the account's second day. */
+export function ValueChart(): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const points = useGet('/portfolio/history').data?.items ?? [];
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last || first === last) return null;
+  const title = t`Your savings over time`;
+  return (
+    <Section title={title}>
+      <Padded gap="xs">
+        <Sparkline
+          height={140}
+          label={title}
+          testID="value-chart"
+          lines={[
+            { values: points.map(({ valueRial }) => Number(valueRial)), colour: 'goldText' },
+            { values: points.map(({ putInRial }) => Number(putInRial)), colour: 'muted' },
+          ]}
+        />
+        <Directed direction="ltr" style={{ flexDirection: 'row', justifyContent: 'space-between' }}>
+          <Hint>{format.day(first.day)}</Hint>
+          <Hint>{format.day(last.day)}</Hint>
+        </Directed>
+      </Padded>
+      <Row label={t`Worth (solid line)`} value={format.money(last.valueRial)} />
+      <Row label={t`Put in (dashed)`} value={format.money(last.putInRial)} testID="put-in" />
+    </Section>
+  );
+}

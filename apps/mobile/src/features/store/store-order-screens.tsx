@@ -1,0 +1,96 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { api } from '~/api/client';
+import { POLL_MS, useGet, usePages, useSave } from '~/api/hooks';
+import { saveFile } from '~/device/platform';
+import { addressText } from '~/features/addresses/use-address';
+import { CancelButton } from '~/features/confirm/cancel-button';
+import {
+  Badge,
+  Button,
+  Empty,
+  type Fact,
+  Failure,
+  Loaded,
+  PagedList,
+  Receipt,
+  Row,
+  Screen,
+  Timeline,
+  useFormat,
+  useId,
+} from '~/ui';
+import { useShipmentWords } from './shipment-words';
+
+export function StoreOrdersScreen(): ReactNode {
+  const { t } = useLingui();
+  const [format, words] = [useFormat(), useShipmentWords()];
+  return (
+    <Screen title={t`My store orders`} scrolls={false}>
+      <PagedList pages={usePages('/store-orders')} empty={<Empty icon="truck" title={t`No orders here`} />}>
+        {({ id, items, createdAt, state }) => (
+          <Row
+            label={items.map(({ title }) => title[format.language]).join(' + ')}
+            hint={format.moment(createdAt)}
+            value={<Badge label={words[state].title} tone={words[state].tone} />}
+            to={`/store-orders/${id}`}
+            testID="store-order"
+          />
+        )}
+      </PagedList>
+    </Screen>
+  );
+}
+
+export function StoreOrderScreen(): ReactNode {
+  const { t } = useLingui();
+  const [format, words, path] = [useFormat(), useShipmentWords(), { id: useId() }];
+  const query = useGet('/store-orders/{id}', { path, refetchInterval: POLL_MS });
+  const invoice = useSave(async () =>
+    saveFile('invoice.html', await api.send('get', '/store-orders/{id}/invoice', { path })),
+  );
+  const cancel = (
+    <CancelButton
+      label={t`Cancel the order`}
+      sentence={t`Exactly what you paid goes back to your account.`}
+      send={(proof) => api.post('/store-orders/{id}/cancel', { path, ...proof })}
+    />
+  );
+  return (
+    <Screen title={t`Receipt`} footer={query.data?.canCancel && cancel}>
+      <Loaded query={query}>
+        {(order) => (
+          <Receipt
+            {...order}
+            {...words[order.state]}
+            facts={[
+              ...order.items.map(({ title, qty }): Fact => [title[format.language], `× ${format.digits(qty)}`]),
+              [t`Total`, format.money(order.totalRial), 'order-total'],
+              [t`From my metal`, order.payWith === 'metal' && format.grams(order.paidGrams)],
+              [t`Deliver to`, addressText(order.address)],
+              [t`Parcel number`, order.shipmentCode && format.code(order.shipmentCode), 'parcel'],
+            ]}
+          >
+            {order.state === 'cancelled' ? null : (
+              <Timeline
+                steps={(['paid', 'packed', 'shipped', 'delivered'] as const).map((state) => [
+                  words[state].title,
+                  order.timeline[state],
+                ])}
+              />
+            )}
+          </Receipt>
+        )}
+      </Loaded>
+      <Button
+        kind="quiet"
+        icon="document"
+        label={t`Invoice`}
+        busy={invoice.isPending}
+        onPress={invoice.mutate}
+        testID="invoice"
+      />
+      <Failure error={invoice.error} />
+    </Screen>
+  );
+}

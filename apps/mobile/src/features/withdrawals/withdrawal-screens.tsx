@@ -1,0 +1,131 @@
+import type { Schemas } from '@goldsilver/client';
+import { smaller } from '@goldsilver/domain/money';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { api } from '~/api/client';
+import { POLL_MS, useGet, useOnline, usePortfolio } from '~/api/hooks';
+import { useCardChoice } from '~/features/cards/card-choice';
+import { CancelButton } from '~/features/confirm/cancel-button';
+import { confirm } from '~/features/confirm/confirmation';
+import { HoldNotice } from '~/features/identity/gate';
+import { freeRial } from '~/features/portfolio/free-balance';
+import { HaltNotice } from '~/features/prices/halt-notice';
+import {
+  AmountField,
+  Button,
+  Facts,
+  Loaded,
+  Receipt,
+  Screen,
+  Timeline,
+  type Tone,
+  useAmount,
+  useFormat,
+  useId,
+} from '~/ui';
+
+export function useWithdrawalWords(): Record<Schemas['Withdrawal']['state'], { title: string; tone: Tone }> {
+  const { t } = useLingui();
+  return {
+    queued: { title: t`Queued for Paya`, tone: 'waiting' },
+    sentToPaya: { title: t`Sent to the bank`, tone: 'waiting' },
+    settled: { title: t`Paid to your account`, tone: 'good' },
+    returned: { title: t`Returned to your wallet`, tone: 'bad' },
+    cancelled: { title: t`Cancelled`, tone: 'plain' },
+  };
+}
+
+export function WithdrawScreen(): ReactNode {
+  const { t } = useLingui();
+  const [format, amount, online, portfolio] = [useFormat(), useAmount('money'), useOnline(), usePortfolio().data];
+  const rules = useGet('/withdrawals/rules', { refetchInterval: POLL_MS }).data;
+  const { card, control } = useCardChoice(t`To the account of`);
+  const free = portfolio ? freeRial(portfolio) : 0n;
+  const most = rules ? smaller(free, BigInt(rules.maximumRial)) : free;
+  const limit = format.money(most);
+  const error = amount.value && amount.value > most ? t`You can withdraw up to ${limit} now.` : undefined;
+
+  function review(): void {
+    if (!amount.value || !card || !rules) return;
+    const [total, bank, cycle, body] = [
+      format.money(amount.value),
+      card.bankName,
+      format.moment(rules.cycleAt),
+      { amountRial: String(amount.value), cardId: card.id },
+    ];
+    confirm({
+      title: t`Withdraw`,
+      sentence: t`${total} goes to your ${bank} account with the Paya cycle of ${cycle}.`,
+      amountRial: amount.value,
+      receiptPath: '/withdrawals',
+      send: (proof) => api.post('/withdrawals', { ...proof, body }),
+      onDone: () => amount.set(undefined),
+    });
+  }
+
+  return (
+    <Screen
+      title={t`Withdraw`}
+      footer={
+        <Button
+          label={t`Continue`}
+          disabled={!online || !amount.value || !card || !rules || Boolean(error)}
+          onPress={review}
+          testID="review"
+        />
+      }
+    >
+      <HaltNotice scope="withdrawals" />
+      <HoldNotice />
+      <AmountField amount={amount} label={t`Amount of money`} error={error} autoFocus testID="amount" />
+      <Button kind="quiet" label={t`Withdraw all`} onPress={() => amount.set(most)} testID="all" />
+      <Facts
+        facts={[
+          [t`Available`, format.money(free)],
+          [t`Next Paya cycle`, rules && format.moment(rules.cycleAt), 'next-cycle'],
+        ]}
+      />
+      {control}
+    </Screen>
+  );
+}
+
+export function WithdrawalScreen(): ReactNode {
+  const { t } = useLingui();
+  const [format, words, path] = [useFormat(), useWithdrawalWords(), { id: useId() }];
+  const query = useGet('/withdrawals/{id}', { path, refetchInterval: POLL_MS });
+  const cancel = (
+    <CancelButton
+      label={t`Cancel the withdrawal`}
+      sentence={t`The money stays in your wallet, free to use.`}
+      send={(proof) => api.post('/withdrawals/{id}/cancel', { path, ...proof })}
+    />
+  );
+  return (
+    <Screen title={t`Withdrawal`} footer={query.data?.state === 'queued' && cancel}>
+      <Loaded query={query}>
+        {(row) => (
+          <Receipt
+            {...row}
+            {...words[row.state]}
+            facts={[
+              [t`Amount of money`, format.money(row.amountRial)],
+              [t`Paya cycle`, format.moment(row.cycleAt), 'cycle'],
+              [t`Sheba`, format.code(row.iban)],
+            ]}
+          >
+            {row.state === 'cancelled' ? null : (
+              <Timeline
+                steps={[
+                  [words.queued.title, row.createdAt],
+                  [words.sentToPaya.title, row.sentAt],
+                  [words[row.state === 'returned' ? 'returned' : 'settled'].title, row.concludedAt],
+                ]}
+              />
+            )}
+          </Receipt>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { trackingNumber } from '@goldsilver/domain/tracking';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { shareText } from '~/device/platform';
+import { Button } from './button';
+import type { Tone } from './figures';
+import { Stamp } from './hallmark';
+import { Icon } from './icon';
+import { Section, Stack } from './layout';
+import { Row } from './row';
+import { Hint, Text } from './text';
+import { useFormat } from './use-format';
+
+/** A label and its text. One whose text is missing is left out. */
+export type Fact = [label: string, text: string | null | undefined | false, testID?: string];
+
+export function Facts({ facts, title }: { facts: Fact[]; title?: string }): ReactNode {
+  return (
+    <Section title={title}>
+      {facts.map(([label, text, testID]) =>
+        text ? <Row key={label} label={label} value={text} testID={testID} /> : null,
+      )}
+    </Section>
+  );
+}
+
+interface Props {
+  id: string;
+  createdAt: string;
+  title: string;
+  note?: string | null | false;
+  tone: Tone;
+  facts: Fact[];
+  children?: ReactNode;
+}
+
+/** What became of a request, sealed, with the number to quote to support. */
+export function Receipt({ id, createdAt, title, note, tone, facts, children }: Props): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const all: Fact[] = [
+    ...facts,
+    [t`Time`, format.moment(createdAt)],
+    [t`Tracking number`, format.code(trackingNumber(id)), 'tracking-number'],
+  ];
+  const text = [title, ...all.flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []))].join('\n');
+  return (
+    <>
+      <Stack gap="s">
+        <View style={{ alignSelf: 'center' }}>
+          <Stamp size={72} metal={tone === 'good' ? 'gold' : 'silver'}>
+            <Icon
+              name={({ good: 'check', bad: 'close', waiting: 'clock', plain: 'close' } as const)[tone]}
+              colour="onGold"
+              size={34}
+            />
+          </Stamp>
+        </View>
+        <Text centre bold size="heading" testID="receipt-title" aria-live="polite">
+          {title}
+        </Text>
+        {note ? (
+          <Hint centre testID="receipt-note">
+            {note}
+          </Hint>
+        ) : null}
+      </Stack>
+      {children}
+      <Facts facts={all} />
+      <Button kind="quiet" icon="share" label={t`Share the receipt`} onPress={() => shareText(text)} testID="share" />
+    </>
+  );
+}
+
+/** Steps in order. Those with a time have happened. */
+export function Timeline({ steps }: { steps: [label: string, at: string | null | undefined][] }): ReactNode {
+  const { moment } = useFormat();
+  return (
+    <Section testID="timeline">
+      {steps.map(([label, at]) => (
+        <Row
+          key={label}
+          label={label}
+          hint={at ? moment(at) : undefined}
+          start={<Icon name={at ? 'done' : 'circle'} colour={at ? 'gain' : 'outline'} />}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { type Action, act } from './button';
+import { Icon, type IconName } from './icon';
+import { Inline } from './layout';
+import { Hint, Text } from './text';
+import { space, useColours } from './theme';
+
+interface Props extends Action {
+  label: string;
+  hint?: ReactNode;
+  /** Text, or a figure. It moves under the label when the two do not fit side by side. */
+  value?: ReactNode;
+  icon?: IconName;
+  start?: ReactNode;
+  /** Makes the row one of a set of choices, or with `toggle` a switch. */
+  selected?: boolean;
+  toggle?: boolean;
+}
+
+export function Row({ label, hint, value, icon, start, selected, toggle, testID, ...action }: Props): ReactNode {
+  const { sunken } = useColours();
+  const pressable = Boolean(action.to ?? action.onPress);
+  const isFact = !pressable && value !== undefined && !start && !icon;
+  const mark = selected === undefined ? 'forward' : toggle ? (selected ? 'on' : 'off') : selected ? 'done' : 'circle';
+  const content = (
+    <Inline style={{ minHeight: pressable ? 56 : 48, paddingHorizontal: space.l, paddingVertical: space.s }}>
+      {start ?? (icon && <Icon name={icon} colour="goldText" />)}
+      <View
+        style={{
+          flex: 1,
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          alignItems: 'center',
+          justifyContent: 'space-between',
+          columnGap: space.m,
+        }}
+      >
+        <View style={{ flexShrink: 1 }}>
+          <Text colour={isFact ? 'muted' : 'ink'}>{label}</Text>
+          {typeof hint === 'string' ? <Hint>{hint}</Hint> : hint}
+        </View>
+        <View style={{ flexShrink: 1, marginStart: 'auto', alignItems: 'flex-end' }}>
+          {typeof value === 'string' ? <Text bold>{value}</Text> : value}
+        </View>
+      </View>
+      {pressable ? <Icon name={mark} colour={selected ? 'goldText' : 'outline'} size={toggle ? 36 : 22} /> : null}
+    </Inline>
+  );
+  if (!pressable) return <View testID={testID}>{content}</View>;
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : toggle ? 'switch' : 'radio'}
+      aria-checked={selected}
+      testID={testID}
+      onPress={() => act(action)}
+      style={({ pressed }) => pressed && { backgroundColor: sunken }}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,91 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGet, useOnline } from '~/api/hooks';
+import { IconButton } from './button';
+import { Badge } from './figures';
+import { Inline, Stack } from './layout';
+import { Banner } from './states';
+import { Text } from './text';
+import { space, useColours } from './theme';
+
+export interface ScreenProps {
+  title: string;
+  /** A tab has no way back, and its bar is below it. */
+  tab?: boolean;
+  /** At the end of the header. */
+  tools?: ReactNode;
+  /** The main action, kept in reach of the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({ title, tab, tools, footer, scrolls = true, children }: ScreenProps): ReactNode {
+  const { t } = useLingui();
+  const { ground, line } = useColours();
+  const insets = useSafeAreaInsets();
+  const [online, focused] = [useOnline(), useIsFocused()];
+  const sandbox = useGet('/config').data?.mode === 'sandbox';
+  return (
+    <KeyboardAvoidingView
+      behavior={Platform.OS === 'web' ? undefined : 'padding'}
+      // On the web a screen under another would otherwise still take the keyboard's focus.
+      style={{
+        flex: 1,
+        backgroundColor: ground,
+        paddingTop: insets.top,
+        paddingBottom: tab ? 0 : insets.bottom,
+        display: Platform.OS === 'web' && !focused ? 'none' : 'flex',
+      }}
+    >
+      <Inline
+        gap="xs"
+        style={{ minHeight: 60, paddingStart: tab ? space.l : space.xs, paddingEnd: tools ? space.xs : space.l }}
+      >
+        {tab ? null : <IconButton icon="back" label={t`Back`} onPress={goBack} testID="back" />}
+        <Text fill bold role="heading" size={tab ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {sandbox ? (
+          <View>
+            <Badge tone="waiting" label={t`Sandbox`} />
+          </View>
+        ) : null}
+        {tools}
+      </Inline>
+      {online ? null : (
+        <View style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
+          <Banner icon="offline" testID="offline">{t`You are offline. These are the last figures that we saw.`}</Banner>
+        </View>
+      )}
+      {scrolls ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ padding: space.l, paddingTop: space.xs, gap: space.l }}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={{ flex: 1 }}>{children}</View>
+      )}
+      {footer ? (
+        <Stack
+          gap="s"
+          style={{ paddingHorizontal: space.l, paddingVertical: space.m, borderTopWidth: 1, borderColor: line }}
+        >
+          {footer}
+        </Stack>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Directed, Inline } from './layout';
+import { Text } from './text';
+import { COLUMN_WIDTH, radius, space, useColours, useDirection } from './theme';
+
+/** Mount it to show it. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useLingui();
+  const { scrim, ground } = useColours();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent animationType="fade" onRequestClose={onClose} aria-label={title}>
+      <Directed
+        direction={useDirection()}
+        style={{ flex: 1, backgroundColor: scrim, paddingTop: insets.top + space.l }}
+      >
+        <KeyboardAvoidingView
+          behavior={Platform.OS === 'web' ? undefined : 'padding'}
+          style={{ flex: 1, justifyContent: 'flex-end', alignItems: 'center' }}
+        >
+          <View
+            testID="sheet"
+            style={{
+              width: '100%',
+              maxWidth: COLUMN_WIDTH,
+              flexShrink: 1,
+              backgroundColor: ground,
+              borderTopLeftRadius: radius.section,
+              borderTopRightRadius: radius.section,
+              paddingBottom: insets.bottom,
+            }}
+          >
+            <Inline style={{ paddingStart: space.l, padding: space.s }}>
+              <Text fill bold size="heading" role="heading">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t`Close`} onPress={onClose} testID="close-sheet" />
+            </Inline>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ padding: space.l, paddingTop: 0, gap: space.l }}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </Directed>
+    </Modal>
+  );
+}

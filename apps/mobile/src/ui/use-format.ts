@@ -1,0 +1,43 @@
+import {
+  formatDateTime,
+  formatDay,
+  formatDigits,
+  formatGrams,
+  formatMoney,
+  type Language,
+  leftToRight,
+  type MoneyUnit,
+  metalName,
+} from '@goldsilver/domain/format';
+import { fromGrams, type Metal } from '@goldsilver/domain/money';
+import { usePreferences } from '~/state/preferences';
+
+export interface Format {
+  language: Language;
+  unit: MoneyUnit;
+  money(rial: bigint | string | number, signed?: boolean): string;
+  /** Milligrams, or the API's spelling of grams. */
+  grams(weight: bigint | string): string;
+  digits(text: string | number): string;
+  /** A phone, card or tracking number, which reads left to right in both languages. */
+  code(text: string): string;
+  day(day: string): string;
+  moment(instant: string): string;
+  metal(metal: Metal): string;
+}
+
+/** Figures in the customer's language and unit. */
+export function useFormat(): Format {
+  const { language, unit } = usePreferences();
+  return {
+    language,
+    unit,
+    money: (rial, signed) => formatMoney(BigInt(rial), language, unit, signed),
+    grams: (weight) => formatGrams(typeof weight === 'string' ? fromGrams(weight) : weight, language),
+    digits: (text) => formatDigits(text, language),
+    code: (text) => (language === 'fa' ? leftToRight(/[a-z]/i.test(text) ? text : formatDigits(text, language)) : text),
+    day: (day) => formatDay(day, language),
+    moment: (instant) => formatDateTime(new Date(instant), language),
+    metal: (metal) => metalName(metal, language),
+  };
+}

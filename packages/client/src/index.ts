@@ -1,0 +1,3 @@
+export * from './create-api.ts';
+export * from './problem.ts';
+export type * from './routes.ts';
