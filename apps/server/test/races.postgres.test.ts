@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { apiAt, balances, order, tally, withId } from './api.ts';
+import { address, apiAt, balances, order, tally, withId } from './api.ts';
 import { postgresUrl } from './use-server.ts';
 import { useTwoServers } from './use-two-servers.ts';
 
@@ -69,6 +69,27 @@ describe.runIf(postgresUrl)('two server processes on one PostgreSQL', () => {
       on(index, { ...trader, pin: '999111' }).send('POST', '/orders', order('buy', { grams: '1' })),
     );
     expect(outcomes(answers)).toEqual({ wrong_pin: 5, pin_locked: 45 });
+  });
+
+  test('two customers racing for the last bar buy one', async () => {
+    await (await server.operator()).post('/operator/products', { sku: 'last', titleFa: 'آخرین', titleEn: 'Last', kind: 'goldBar', metal: 'gold', weightGrams: '2', purity: 995, makingFeeRial: '0', stock: 1 });
+    const items = [{ productId: (await server.visitor.get('/products')).items[0].id, qty: 1 }];
+    const traders = await atOnce(2, () => server.trader({ rial: '50000000' }));
+    expect(outcomes(await atOnce(2, (index) => on(index, traders[index]).send('POST', '/store-orders', { items, payWith: 'wallet', address })))).toEqual({ ok: 1, out_of_stock: 1 });
+  });
+
+  test('a consultation is never double-booked', async () => {
+    const [traders, [slotAt]] = [await atOnce(10, () => server.trader()), (await server.visitor.get('/consultations/slots')).items];
+    expect(outcomes(await atOnce(10, (index) => on(index, traders[index]).send('POST', '/consultations', { slotAt })))).toEqual({ ok: 1, slot_taken: 9 });
+  });
+
+  test('a chat message written on one is read on the other at once', async () => {
+    const [trader, operator] = [await server.trader(), await server.operator('support')];
+    await on(0, trader).post('/support/messages', { text: 'Hello' });
+    await on(1, operator).post(`/operator/chat/${trader.id}`, { text: 'Welcome' });
+    expect(await on(0, trader).get('/support/unread')).toEqual({ count: 1 });
+    expect((await on(0, trader).get('/support/messages')).items.map(({ text }) => text)).toEqual(['Welcome', 'Hello']);
+    expect(await on(1, trader).get('/support/unread')).toEqual({ count: 0 });
   });
 
   test('a price, a setting and the clock reach the other process without a restart', async () => {

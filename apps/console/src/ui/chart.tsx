@@ -13,10 +13,12 @@ export function Chart({
   points: { at: string; value: number }[];
   bars?: boolean;
 }): ReactNode {
-  const { figure } = useFormat();
+  const { figure, language } = useFormat();
+  // A Persian date keeps its own order on an axis that runs left to right.
+  const data = points.map(({ at, value }) => ({ value, at: language === 'fa' ? `\u2067${at}\u2069` : at }));
   const props = {
     h: 190,
-    data: points,
+    data,
     dataKey: 'at',
     series: [{ name: 'value', label, color: 'gold.7' }],
     valueFormatter: figure,

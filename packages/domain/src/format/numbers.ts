@@ -53,5 +53,5 @@ export function formatGrams(milligrams: Milligrams, language: Language): string 
 /** A change, from the API's spelling such as "10.00". */
 export function formatPercent(percent: string, language: Language): string {
   const figure = formatDecimal(percent, language, true);
-  return language === 'fa' ? `${figure}٪` : `${figure}%`;
+  return language === 'fa' ? leftToRight(`${figure}٪`) : `${figure}%`;
 }

@@ -1,8 +1,9 @@
 import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Badge, Change, Hint, Money, Row, Text, useFormat } from '~/ui';
+import { router } from 'expo-router';
+import { Pressable } from 'react-native';
+import { Badge, Change, Hint, Inline, Money, space, Text, useColours, useFormat } from '~/ui';
 
 export type Transaction = Schemas['Transaction'];
 
