@@ -109,13 +109,11 @@ test("an operator's day", async ({ openConsole, say, server }) => {
   await act(second, 'approve');
 
   await tap(desk, 'nav-holidays', 'import');
-  await desk
-    .locator('input[type="file"]')
-    .setInputFiles({
-      name: 'days.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from('تاریخ;مناسبت\n1407/01/01;نوروز\n1407/13/01;x'),
-    });
+  await desk.locator('input[type="file"]').setInputFiles({
+    name: 'days.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('تاریخ;مناسبت\n1407/01/01;نوروز\n1407/13/01;x'),
+  });
   await expect(see(desk, 'import-problems')).toContainText(say.figure('3'));
   await tap(desk, 'submit');
   await expect(see(desk, 'list-holidays')).toContainText('نوروز');

@@ -8,7 +8,7 @@ function compress(folder: string): void {
   for (const file of globSync(path.join(folder, '**/*.{js,css,html}'))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } }));
   }
 }
 
@@ -24,7 +24,13 @@ function copyFonts(folder: string): void {
 
 /** The service worker keeps the whole build, so that the app starts with no network. It never touches the API. */
 export async function finishApp(folder: string): Promise<void> {
-  const { generateSW } = await import('workbox-build');
+  const [{ generateSW }, { build }] = await Promise.all([import('workbox-build'), import('esbuild')]);
+  await build({
+    entryPoints: [path.join(folder, '../src/first-prices.ts')],
+    outdir: folder,
+    bundle: true,
+    minify: true,
+  });
   copyFonts(folder);
   await generateSW({
     globDirectory: folder,

@@ -4,7 +4,7 @@ import { build, product, translations } from './build-steps.ts';
 import { run } from './run.ts';
 
 /** With PostgreSQL at hand, these run on the embedded database as well. */
-const ALSO_EMBEDDED = 'trading deposits withdrawals identity month embedded';
+const ALSO_EMBEDDED = 'trading deposits withdrawals identity month';
 
 const skipped: string[] = [];
 const hasPostgres = Boolean(process.env.TEST_DATABASE_URL ?? findPostgres());

@@ -7,13 +7,14 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <script async src="/app/first-prices.js"></script>
     <style>
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; background: #f6f2ea; }
       #root { display: flex; }
       @media (prefers-color-scheme: dark) { body { background: #12151b; } }
       [data-testid="chart"] svg:not([width]) { width: 100%; height: 100%; }
-      #first-prices { margin: auto; font: 20px / 2 system-ui, sans-serif; color: #7d5a06; text-align: center; }
+      #first-prices { margin: auto; white-space: pre-line; font: 20px / 2 system-ui, sans-serif; color: #7d5a06; text-align: center; }
     </style>
   </head>
   <body>

@@ -16,7 +16,9 @@ test("one customer's month", async () => {
   }
 
   await deposit('100000000');
-  expect((await trader.post('/orders', order('buy', { amountRial: '100000000' }))).trades[0].commissionRial).toBe('497475');
+  expect((await trader.post('/orders', order('buy', { amountRial: '100000000' }))).trades[0].commissionRial).toBe(
+    '497475',
+  );
   await holds('7525', '11.055');
   await deposit('50000000');
   await server.passSeconds(1);
@@ -33,7 +35,9 @@ test("one customer's month", async () => {
   await holds('34097775', '13.055');
   expect((await gold()).realisedProfitRial).toBe('1433572');
 
-  await server.moveClock((await trader.post('/withdrawals', { amountRial: '20000000', cardId: trader.cardId })).cycleAt);
+  await server.moveClock(
+    (await trader.post('/withdrawals', { amountRial: '20000000', cardId: trader.cardId })).cycleAt,
+  );
   await holds('14097775', '13.055');
 
   await trader.post('/transfers', { metal: 'gold', grams: '2', recipientCode: 'SILENT' });

@@ -72,15 +72,36 @@ describe.runIf(postgresUrl)('two server processes on one PostgreSQL', () => {
   });
 
   test('two customers racing for the last bar buy one', async () => {
-    await (await server.operator()).post('/operator/products', { sku: 'last', titleFa: 'آخرین', titleEn: 'Last', kind: 'goldBar', metal: 'gold', weightGrams: '2', purity: 995, makingFeeRial: '0', stock: 1 });
+    await (await server.operator()).post('/operator/products', {
+      sku: 'last',
+      titleFa: 'آخرین',
+      titleEn: 'Last',
+      kind: 'goldBar',
+      metal: 'gold',
+      weightGrams: '2',
+      purity: 995,
+      makingFeeRial: '0',
+      stock: 1,
+    });
     const items = [{ productId: (await server.visitor.get('/products')).items[0].id, qty: 1 }];
     const traders = await atOnce(2, () => server.trader({ rial: '50000000' }));
-    expect(outcomes(await atOnce(2, (index) => on(index, traders[index]).send('POST', '/store-orders', { items, payWith: 'wallet', address })))).toEqual({ ok: 1, out_of_stock: 1 });
+    expect(
+      outcomes(
+        await atOnce(2, (index) =>
+          on(index, traders[index]).send('POST', '/store-orders', { items, payWith: 'wallet', address }),
+        ),
+      ),
+    ).toEqual({ ok: 1, out_of_stock: 1 });
   });
 
   test('a consultation is never double-booked', async () => {
-    const [traders, [slotAt]] = [await atOnce(10, () => server.trader()), (await server.visitor.get('/consultations/slots')).items];
-    expect(outcomes(await atOnce(10, (index) => on(index, traders[index]).send('POST', '/consultations', { slotAt })))).toEqual({ ok: 1, slot_taken: 9 });
+    const [traders, [slotAt]] = [
+      await atOnce(10, () => server.trader()),
+      (await server.visitor.get('/consultations/slots')).items,
+    ];
+    expect(
+      outcomes(await atOnce(10, (index) => on(index, traders[index]).send('POST', '/consultations', { slotAt }))),
+    ).toEqual({ ok: 1, slot_taken: 9 });
   });
 
   test('a chat message written on one is read on the other at once', async () => {

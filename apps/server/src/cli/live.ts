@@ -1,6 +1,5 @@
-import path from 'node:path';
 import { type Environment, readConfig } from '../platform/config.ts';
-import { diskFiles } from '../platform/files/disk-files.ts';
+import { openFiles } from '../platform/files/open-files.ts';
 import { createKeyring } from '../platform/keyring.ts';
 import { createLog } from '../platform/log.ts';
 import type { PlatformParts } from '../platform/platform.ts';
@@ -24,7 +23,7 @@ export function liveParts(env: Environment): PlatformParts {
     config,
     log: createLog(config.logLevel),
     keys: createKeyring(env.SECRET_KEYS ?? ''),
-    files: diskFiles(path.join(config.dataDir, 'files')),
+    files: openFiles(config.dataDir, env),
   };
 }
 

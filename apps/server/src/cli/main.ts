@@ -42,6 +42,16 @@ program
     (await import('./maintenance.ts')).inviteFirstOperator(env, username, name),
   );
 
+program
+  .command('backup <folder>')
+  .description('copy the database and the files into an empty folder')
+  .action(async (folder: string) => (await import('./backup.ts')).backUp(env, folder));
+
+program
+  .command('restore <folder>')
+  .description('load a backup into an empty database')
+  .action(async (folder: string) => (await import('./backup.ts')).restore(env, folder));
+
 const books = program.command('books').description('audit the books');
 books
   .command('check')

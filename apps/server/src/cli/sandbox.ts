@@ -1,7 +1,7 @@
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { type Environment, readConfig } from '../platform/config.ts';
-import { diskFiles } from '../platform/files/disk-files.ts';
+import { openFiles } from '../platform/files/open-files.ts';
 import { createKeyring, generateKey } from '../platform/keyring.ts';
 import { createLog } from '../platform/log.ts';
 import {
@@ -41,7 +41,7 @@ export async function sandboxAssembly(
     config,
     log: createLog(config.logLevel),
     keys: createKeyring(env.SECRET_KEYS || (await sandboxKey(config.dataDir))),
-    files: diskFiles(path.join(config.dataDir, 'files')),
+    files: openFiles(config.dataDir, env),
     features: [sandbox, ...features],
     providers: (platform) => ({
       sms: localSms(platform),

@@ -9,6 +9,7 @@ import type { Log } from '../platform/log.ts';
 import { notFound } from '../platform/refusal.ts';
 import { authenticate } from './authenticate.ts';
 import { healthRoutes } from './health.ts';
+import { serveMetrics } from './metrics.ts';
 import { registerOpenApi } from './openapi.ts';
 import { MAX_JSON_BYTES, sendProblem } from './problems.ts';
 
@@ -82,6 +83,7 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   await app.register(formBody);
   await app.register(multipart);
   await registerOpenApi(app);
+  if (services.config.metricsToken) await serveMetrics(app, services, services.config.metricsToken);
   healthRoutes(app, services.db);
   for (const feature of services.features) registerFeature(app, feature, services);
   return app;

@@ -1,11 +1,13 @@
 import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Badge, Change, Hint, Inline, Money, space, Text, useColours, useFormat } from '~/ui';
 
 export type Transaction = Schemas['Transaction'];
+
+const spread = { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 } as const;
 
 export function useTypeNames(): Record<Transaction['type'], string> {
   const { t } = useLingui();
@@ -29,38 +31,44 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
   const format = useFormat();
   const { id, type, status, metal, grams, amountRial, changePercent } = transaction;
   const price = transaction.price === null ? undefined : format.money(transaction.price);
-  const hint = (
-    <>
-      {price ? <Hint>{t`${price} a gram`}</Hint> : null}
-      <Text size="caption" colour="muted">
-        {format.moment(transaction.createdAt)}
-      </Text>
-    </>
-  );
-  const value = (
-    <View style={{ alignItems: 'flex-end' }}>
-      {amountRial === null ? null : <Money rial={amountRial} />}
-      {status === 'settled' ? (
-        <Change percent={changePercent} testID="change" />
-      ) : (
-        <View>
+  const { line, sunken } = useColours();
+  const label = [useTypeNames()[type], grams && format.grams(grams), metal && format.metal(metal)]
+    .filter(Boolean)
+    .join(' ');
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/history/${id}`)}
+      testID={`transaction-${type}`}
+      style={({ pressed }) => ({
+        paddingHorizontal: space.l,
+        paddingVertical: space.m,
+        borderBottomWidth: 1,
+        borderColor: line,
+        backgroundColor: pressed ? sunken : undefined,
+      })}
+    >
+      <Inline style={spread}>
+        <Text>{label}</Text>
+        {amountRial === null ? null : <Money rial={amountRial} />}
+      </Inline>
+      {price ? (
+        <Inline style={spread}>
+          <Hint>{t`${price} a gram`}</Hint>
+          {status === 'settled' ? <Change percent={changePercent} testID="change" /> : null}
+        </Inline>
+      ) : null}
+      <Inline style={spread}>
+        <Text size="caption" colour="muted">
+          {format.moment(transaction.createdAt)}
+        </Text>
+        {status === 'settled' ? null : (
           <Badge
             tone={status === 'pending' ? 'waiting' : 'plain'}
             label={status === 'pending' ? t`Pending` : t`Not completed`}
           />
-        </View>
-      )}
-    </View>
-  );
-  return (
-    <Row
-      label={[useTypeNames()[type], grams && format.grams(grams), metal && format.metal(metal)]
-        .filter(Boolean)
-        .join(' ')}
-      hint={hint}
-      value={value}
-      to={`/history/${id}`}
-      testID={`transaction-${type}`}
-    />
+        )}
+      </Inline>
+    </Pressable>
   );
 }

@@ -12,8 +12,19 @@ test('a customer is found however the number or name is typed, and exports keep 
   const [phone, operator] = [newPhone(), await server.operator('support')];
   const customer = await signIn(server, phone);
   await customer.post('/kyc', await identityForm({ fullName: 'علی‌رضا کریمی', nationalId: '0010001239' }));
-  const find = async (q) => (await operator.get(`/operator/customers?${new URLSearchParams({ q })}`)).items.map(({ id }) => id);
-  for (const q of [`+98 ${phone.slice(1)}`, formatDigits(phone, 'fa'), phone.slice(0, 9), '001-000123-9', '10001239', 'عليرضا', 'علی رضا', 'كريم']) expect([q, await find(q)]).toEqual([q, [customer.user.id]]);
+  const find = async (q) =>
+    (await operator.get(`/operator/customers?${new URLSearchParams({ q })}`)).items.map(({ id }) => id);
+  for (const q of [
+    `+98 ${phone.slice(1)}`,
+    formatDigits(phone, 'fa'),
+    phone.slice(0, 9),
+    '001-000123-9',
+    '10001239',
+    'عليرضا',
+    'علی رضا',
+    'كريم',
+  ])
+    expect([q, await find(q)]).toEqual([q, [customer.user.id]]);
   expect(await find("' or 1=1 \\")).toEqual([]);
 
   const file = async (format) => (await operator.send('GET', `/operator/customers?q=${phone}&format=${format}`)).bytes;
@@ -22,15 +33,28 @@ test('a customer is found however the number or name is typed, and exports keep 
 });
 
 test('a tracking number finds its own customer, among orders of the same millisecond', async () => {
-  const [traders, operator] = [await Promise.all([1, 2, 3, 4].map(() => server.trader({ gold: '1' }))), await server.operator()];
+  const [traders, operator] = [
+    await Promise.all([1, 2, 3, 4].map(() => server.trader({ gold: '1' }))),
+    await server.operator(),
+  ];
   const orders = await Promise.all(traders.map((trader) => trader.post('/orders', order('sell', { grams: '1' }))));
-  for (const [index, { id }] of orders.entries()) expect((await operator.get(`/operator/customers?q=${trackingNumber(id)}`)).items).toMatchObject([{ id: traders[index].id }]);
+  for (const [index, { id }] of orders.entries())
+    expect((await operator.get(`/operator/customers?q=${trackingNumber(id)}`)).items).toMatchObject([
+      { id: traders[index].id },
+    ]);
 });
 
 test('an adjustment takes two operators, and is logged with before and after', async () => {
   const [trader, operator] = [await server.trader({ rial: '1000' }), await server.operator('finance')];
-  const proposal = await operator.post(`/operator/customers/${trader.id}/adjust`, { asset: 'rial', direction: 'debit', amount: '400', reason: 'Paid twice' });
+  const proposal = await operator.post(`/operator/customers/${trader.id}/adjust`, {
+    asset: 'rial',
+    direction: 'debit',
+    amount: '400',
+    reason: 'Paid twice',
+  });
   expect((await balances(trader)).rial).toBe('1000');
   await server.approve(proposal);
-  expect((await operator.get(`/operator/audit?q=${trader.id}`)).items).toMatchObject([{ before: '{"rial":"1000"}', after: expect.stringContaining('"rial":"600"') }]);
+  expect((await operator.get(`/operator/audit?q=${trader.id}`)).items).toMatchObject([
+    { before: '{"rial":"1000"}', after: expect.stringContaining('"rial":"600"') },
+  ]);
 });

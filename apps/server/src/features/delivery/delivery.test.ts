@@ -4,9 +4,15 @@ import { useServer } from '../../../test/use-server.ts';
 
 const server = useServer();
 
-test.each([['gold', '0.499', '0.500'], ['silver', '2.499', '2.500']])('%s under its minimum is refused, and the minimum itself is not', async (metal, grams, minimumGrams) => {
+test.each([
+  ['gold', '0.499', '0.500'],
+  ['silver', '2.499', '2.500'],
+])('%s under its minimum is refused, and the minimum itself is not', async (metal, grams, minimumGrams) => {
   const trader = await server.trader({ [metal]: '3', rial: '1500000' });
-  expect(await trader.refused('/deliveries', { metal, grams, address })).toMatchObject({ code: 'below_minimum', minimumGrams });
+  expect(await trader.refused('/deliveries', { metal, grams, address })).toMatchObject({
+    code: 'below_minimum',
+    minimumGrams,
+  });
   const { id } = await trader.post('/deliveries', { metal, grams: minimumGrams, address });
   expect((await balances(trader)).lockedRial).toBe('1500000');
   await trader.post(`/deliveries/${id}/cancel`);
@@ -15,7 +21,15 @@ test.each([['gold', '0.499', '0.500'], ['silver', '2.499', '2.500']])('%s under 
 
 test("what is not packed goes back, the bar leaves the vault's list, and hand-over takes the customer's code", async () => {
   const [trader, operator] = [await server.trader({ gold: '2', rial: '1500000' }), await server.operator()];
-  const bar = { metal: 'gold', direction: 'in', weightGrams: '1', purity: 995, serial: 'S-1', receipt: 'R-1', costRial: '0' };
+  const bar = {
+    metal: 'gold',
+    direction: 'in',
+    weightGrams: '1',
+    purity: 995,
+    serial: 'S-1',
+    receipt: 'R-1',
+    costRial: '0',
+  };
   const bringIn = async () => (await server.approve(await operator.post('/operator/vault/movements', bar))).state;
   expect([await bringIn(), await bringIn()]).toEqual(['applied', 'failed']);
 
@@ -25,7 +39,9 @@ test("what is not packed goes back, the bar leaves the vault's list, and hand-ov
   await operator.post(url, { state: 'shipped', grams: '1.326', serials: 'S-1', shipmentCode: 'P-1' });
   expect(await balances(trader)).toEqual({ rial: '0', lockedRial: '0', gold: '0.674', lockedGold: '0.000' });
   const { handoverCode } = await trader.get(`/deliveries/${id}`);
-  expect((await operator.refused(url, { state: 'delivered', code: handoverCode === '111111' ? '222222' : '111111' })).code).toBe('wrong_handover_code');
+  expect(
+    (await operator.refused(url, { state: 'delivered', code: handoverCode === '111111' ? '222222' : '111111' })).code,
+  ).toBe('wrong_handover_code');
   expect(await operator.post(url, { state: 'delivered', code: handoverCode })).toEqual({ id, state: 'delivered' });
   expect(await bringIn()).toBe('applied');
 });

@@ -13,9 +13,18 @@ test('visitors get eight starter articles and a video that plays by range', asyn
 
 test('a draft is hidden, and an upload that is not a video, or is too large, is refused by name', async () => {
   const operator = await server.operator('support');
-  await operator.post('/operator/articles', { titleFa: 'تازه', titleEn: 'New', bodyFa: 'متن', bodyEn: 'Text', published: false });
+  await operator.post('/operator/articles', {
+    titleFa: 'تازه',
+    titleEn: 'New',
+    bodyFa: 'متن',
+    bodyEn: 'Text',
+    published: false,
+  });
   const [{ id }] = (await operator.get('/operator/articles?published=false')).items;
   expect((await server.visitor.send('GET', `/articles/${id}`)).status).toBe(404);
   const upload = (file) => operator.refused(`/operator/articles/${id}/video`, form({ file }));
-  expect([(await upload(Buffer.from('<html>'))).detail, (await upload(Buffer.alloc(21 * 2 ** 20))).detail]).toEqual(['The file is not an MP4 video.', expect.stringContaining('20 MB')]);
+  expect([(await upload(Buffer.from('<html>'))).detail, (await upload(Buffer.alloc(21 * 2 ** 20))).detail]).toEqual([
+    'The file is not an MP4 video.',
+    expect.stringContaining('20 MB'),
+  ]);
 });

@@ -13,23 +13,43 @@ test("a day's trading shows once on Today, in the result, the trial balance and 
   await server.passSeconds(100);
   await server.price();
   await trader.post('/orders', order('sell', { grams: '1' }));
-  expect((await operator.get('/operator/today')).days.at(-1)).toEqual({ day: '2032-05-01', volumeRial: '17950250', commissionRial: '89750' });
+  expect((await operator.get('/operator/today')).days.at(-1)).toEqual({
+    day: '2032-05-01',
+    volumeRial: '17950250',
+    commissionRial: '89750',
+  });
   expect(BigInt((await operator.get('/operator/books/result')).totalRial) - before).toBe(139_750n);
-  expect((await operator.get('/operator/books/balances')).items.reduce((total, { rial }) => total + BigInt(rial ?? 0), 0n)).toBe(0n);
+  expect(
+    (await operator.get('/operator/books/balances')).items.reduce((total, { rial }) => total + BigInt(rial ?? 0), 0n),
+  ).toBe(0n);
 
   const first = await operator.get(`/operator/books/journal?customerId=${trader.id}&limit=1`);
-  const rest = await operator.get(`/operator/books/journal?customerId=${trader.id}&cursor=${encodeURIComponent(first.nextCursor)}`);
-  expect([...first.items, ...rest.items].map(({ rial, gold }) => rial ?? gold)).toEqual(['-1.000', '8905250', '1.000', '-9045000', '10000000']);
+  const rest = await operator.get(
+    `/operator/books/journal?customerId=${trader.id}&cursor=${encodeURIComponent(first.nextCursor)}`,
+  );
+  expect([...first.items, ...rest.items].map(({ rial, gold }) => rial ?? gold)).toEqual([
+    '-1.000',
+    '8905250',
+    '1.000',
+    '-9045000',
+    '10000000',
+  ]);
 });
 
 test("the daily close lists a gateway's unsettled deposits until the settlement is recorded", async () => {
   const [trader, operator] = [await server.trader(), await server.operator('finance')];
   await server.moveClock('2032-05-03T08:00:00Z');
-  await server.visitor.post(`/sandbox/deposits/${(await trader.post('/deposits', { amountRial: '700000', cardId: trader.cardId })).id}/pay`);
+  await server.visitor.post(
+    `/sandbox/deposits/${(await trader.post('/deposits', { amountRial: '700000', cardId: trader.cardId })).id}/pay`,
+  );
   await server.passSeconds(60);
-  const differences = async () => (await operator.get('/operator/books/close?day=2032-05-03')).lines.map(({ difference }) => difference);
+  const differences = async () =>
+    (await operator.get('/operator/books/close?day=2032-05-03')).lines.map(({ difference }) => difference);
   expect(await differences()).toEqual(['700000', '0', '0.000', '0.000']);
   const settlement = { kind: 'gateway_settlement', amountRial: '700000', day: '2032-05-03', reference: 'S-1' };
   await operator.post('/operator/books/bank', settlement);
-  expect([(await operator.refused('/operator/books/bank', settlement)).code, (await differences())[0]]).toEqual(['already_recorded', '0']);
+  expect([(await operator.refused('/operator/books/bank', settlement)).code, (await differences())[0]]).toEqual([
+    'already_recorded',
+    '0',
+  ]);
 });

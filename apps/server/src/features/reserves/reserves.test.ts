@@ -14,17 +14,25 @@ let proof;
 beforeAll(async () => {
   await server.price();
   // Over a thousand leaves, so that the tree has more than one stored run.
-  for (let round = 0; round < 13; round++) await Promise.all(Array.from({ length: 40 }, () => server.trader({ gold: '1' })));
+  for (let round = 0; round < 13; round++)
+    await Promise.all(Array.from({ length: 40 }, () => server.trader({ gold: '1' })));
   trader = await server.trader({ gold: '3' });
   await server.price();
   await trader.post('/orders', order('sell', { grams: '1', limitPrice: 99_000_000 }));
-  await trader.post('/store-orders', { items: [{ productId: (await sampleBar(server)).id, qty: 1 }], payWith: 'metal', address });
+  await trader.post('/store-orders', {
+    items: [{ productId: (await sampleBar(server)).id, qty: 1 }],
+    payWith: 'metal',
+    address,
+  });
   await server.moveClock('2032-01-01T20:30:01Z');
   proof = await trader.get('/reserves/proof');
 });
 
 test('the statement counts locked and undelivered metal, and the customer finds all of theirs', async () => {
-  expect(await server.visitor.get('/reserves')).toMatchObject({ date: '2032-01-02', items: [{ owedGrams: '528.000', heldGrams: '1000528.000' }, {}] });
+  expect(await server.visitor.get('/reserves')).toMatchObject({
+    date: '2032-01-02',
+    items: [{ owedGrams: '528.000', heldGrams: '1000528.000' }, {}],
+  });
   expect(verifyProof(proof, { customerId: trader.id })).toEqual({ ok: true, counted: { gold: 3_000n, silver: 0n } });
 });
 
@@ -32,11 +40,19 @@ const shift = (node, by) => Object.assign(node, { sum: String(BigInt(node.sum) +
 
 test.each([
   ['a changed balance', 'tree', ({ parts }) => shift(parts[0], 1n)],
-  ['a split shifted between two neighbours', 'tree', ({ parts }) => [shift(parts[0].path[8], 1n), shift(parts[0].path[9], -1n)]],
+  [
+    'a split shifted between two neighbours',
+    'tree',
+    ({ parts }) => [shift(parts[0].path[8], 1n), shift(parts[0].path[9], -1n)],
+  ],
   ['a negative leaf', 'tree', ({ parts }) => [shift(parts[0], 10_000n), shift(parts[0].path[0], -10_000n)]],
   ['a leaf shown twice', 'tree', ({ parts }) => parts.push(parts[0])],
   ['a lowered total', 'signature', ({ statement }) => Object.assign(statement.items[0], { owedGrams: '1.000' })],
-  ['a statement signed by someone else', 'signature', (forged) => Object.assign(forged, { statement: signStatement(forged.statement, new Uint8Array(32)) })],
+  [
+    'a statement signed by someone else',
+    'signature',
+    (forged) => Object.assign(forged, { statement: signStatement(forged.statement, new Uint8Array(32)) }),
+  ],
 ])('%s fails', (_what, fault, tamper) => {
   const forged = structuredClone(proof);
   tamper(forged);
@@ -45,19 +61,33 @@ test.each([
 
 test("another customer's proof fails, even relabelled", async () => {
   const { id } = await server.trader();
-  expect([verifyProof(proof, { customerId: id }).fault, verifyProof({ ...proof, customerId: id }).fault]).toEqual(['customer', 'tree']);
+  expect([verifyProof(proof, { customerId: id }).fault, verifyProof({ ...proof, customerId: id }).fault]).toEqual([
+    'customer',
+    'tree',
+  ]);
 });
 
 test('an auditor verifies a saved proof with no server', () => {
   const file = `${server.env.DATA_DIR}/proof.json`;
   writeFileSync(file, JSON.stringify(proof));
-  expect(String(execFileSync(process.execPath, [MAIN, 'books', 'verify-proof', file, '--key', proof.statement.publicKey]))).toContain('3.000 g of gold');
+  expect(
+    String(execFileSync(process.execPath, [MAIN, 'books', 'verify-proof', file, '--key', proof.statement.publicKey])),
+  ).toContain('3.000 g of gold');
 });
 
 test('an edited old posting breaks its seal, and past statements stay available', async () => {
   const operator = await server.operator();
   await server.passSeconds(30 * 86_400);
-  expect([(await server.visitor.get('/reserves?date=2032-01-02')).signature, (await operator.get('/operator/books/seals')).ok]).toEqual([proof.statement.signature, true]);
-  await sql.raw(`alter table postings disable trigger append_only; update postings set kind = 'deposit' where user_id = '${trader.id}'; alter table postings enable trigger append_only`).execute(server.services.db);
-  expect((await operator.get('/operator/books/seals')).problems).toEqual(['The postings sealed on 2032-01-02 have changed']);
+  expect([
+    (await server.visitor.get('/reserves?date=2032-01-02')).signature,
+    (await operator.get('/operator/books/seals')).ok,
+  ]).toEqual([proof.statement.signature, true]);
+  await sql
+    .raw(
+      `alter table postings disable trigger append_only; update postings set kind = 'deposit' where user_id = '${trader.id}'; alter table postings enable trigger append_only`,
+    )
+    .execute(server.services.db);
+  expect((await operator.get('/operator/books/seals')).problems).toEqual([
+    'The postings sealed on 2032-01-02 have changed',
+  ]);
 });

@@ -30,7 +30,11 @@ test('a plan buys once each period, waits out a stale price, skips, pauses, and 
   expect([(await trader.post(`/plans/${id}/resume`)).nextOn, await gold()]).toEqual(['2032-01-31', '2.000']);
   await passDays(30);
   await passDays(7);
-  expect([await gold(), (await trader.get(`/plans/${id}`)).lastResult, (await trader.get('/notices')).items[0].title]).toEqual(['3.000', 'short', 'Your savings plan could not buy']);
+  expect([
+    await gold(),
+    (await trader.get(`/plans/${id}`)).lastResult,
+    (await trader.get('/notices')).items[0].title,
+  ]).toEqual(['3.000', 'short', 'Your savings plan could not buy']);
 });
 
 test('a stop-loss must be under the market, and fills at the price that there is', async () => {
@@ -48,7 +52,9 @@ test('an alert fires once', async () => {
   const trader = await server.trader();
   await trader.post('/alerts', { metal: 'gold', price: 9_100_000 });
   for (const sell of [9_000_000, 9_100_000, 9_200_000]) await server.price(sell, sell);
-  expect((await trader.get('/notices')).items.map(({ body }) => body)).toEqual(['A gram of gold now sells for 9,100,000 rials.']);
+  expect((await trader.get('/notices')).items.map(({ body }) => body)).toEqual([
+    'A gram of gold now sells for 9,100,000 rials.',
+  ]);
 });
 
 test('a statement opens and closes on the ledger, and the value chart sets worth against money put in', async () => {
@@ -56,7 +62,18 @@ test('a statement opens and closes on the ledger, and the value chart sets worth
   const trader = await server.trader({ rial: '10000000' });
   await passDays(1);
   await trader.post('/orders', order('buy', { grams: '1' }));
-  const rows = await readSheet((await trader.send('GET', '/statement?from=2033-01-04&to=2033-01-04&format=xlsx')).bytes);
-  expect(rows.slice(1).map((row) => [row[1], row[3], row[4]])).toEqual([['Opening balance', 10_000_000, 0], ['Buy', -9_045_000, 1], ['Closing balance', 955_000, 1]]);
-  expect((await trader.get('/portfolio/history')).items.map(({ valueRial, putInRial }) => [valueRial, putInRial])).toEqual([['10000000', '10000000'], ['9905000', '10000000']]);
+  const rows = await readSheet(
+    (await trader.send('GET', '/statement?from=2033-01-04&to=2033-01-04&format=xlsx')).bytes,
+  );
+  expect(rows.slice(1).map((row) => [row[1], row[3], row[4]])).toEqual([
+    ['Opening balance', 10_000_000, 0],
+    ['Buy', -9_045_000, 1],
+    ['Closing balance', 955_000, 1],
+  ]);
+  expect(
+    (await trader.get('/portfolio/history')).items.map(({ valueRial, putInRial }) => [valueRial, putInRial]),
+  ).toEqual([
+    ['10000000', '10000000'],
+    ['9905000', '10000000'],
+  ]);
 });

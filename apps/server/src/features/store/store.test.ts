@@ -3,14 +3,22 @@ import { address, balances, form, sampleBar } from '../../../test/api.ts';
 import { useServer } from '../../../test/use-server.ts';
 
 const server = useServer();
-const cart = async (payWith, more) => ({ items: [{ productId: (await sampleBar(server)).id, qty: 1 }], payWith, address, ...more });
+const cart = async (payWith, more) => ({
+  items: [{ productId: (await sampleBar(server)).id, qty: 1 }],
+  payWith,
+  address,
+  ...more,
+});
 const freeGold = async () => Number((await (await server.operator()).get('/operator/vault')).items[0].freeGrams);
 
 test('a 1 g bar at 995 costs 11,940,000 plus its making fee, or 1.383 held grams', async () => {
   expect(await sampleBar(server)).toMatchObject({ priceRial: '12440000', priceGrams: '1.383', stock: 20 });
 });
 
-test.each([['wallet', { rial: '7560000', gold: '2.000' }], ['metal', { rial: '20000000', gold: '0.617' }]])('paid from the %s and cancelled, exactly the same comes back', async (payWith, paid) => {
+test.each([
+  ['wallet', { rial: '7560000', gold: '2.000' }],
+  ['metal', { rial: '20000000', gold: '0.617' }],
+])('paid from the %s and cancelled, exactly the same comes back', async (payWith, paid) => {
   const trader = await server.trader({ rial: '20000000', gold: '2' });
   const before = await trader.get('/portfolio');
   const { id } = await trader.post('/store-orders', await cart(payWith));
@@ -24,8 +32,14 @@ test.each([['wallet', { rial: '7560000', gold: '2.000' }], ['metal', { rial: '20
 test('each refusal names its figure, and moves nothing', async () => {
   const trader = await server.trader({ rial: '12000000', gold: '1' });
   const refusal = async (...args) => trader.refused('/store-orders', await cart(...args));
-  expect(await refusal('wallet', { items: [{ productId: (await sampleBar(server)).id, qty: 21 }] })).toMatchObject({ code: 'out_of_stock', stock: 20 });
-  expect(await refusal('wallet', { maxTotalRial: '12439999' })).toMatchObject({ code: 'price_moved', totalRial: '12440000' });
+  expect(await refusal('wallet', { items: [{ productId: (await sampleBar(server)).id, qty: 21 }] })).toMatchObject({
+    code: 'out_of_stock',
+    stock: 20,
+  });
+  expect(await refusal('wallet', { maxTotalRial: '12439999' })).toMatchObject({
+    code: 'price_moved',
+    totalRial: '12440000',
+  });
   expect(await refusal('wallet')).toMatchObject({ code: 'insufficient_funds', neededRial: '12440000' });
   expect(await refusal('metal')).toMatchObject({ code: 'insufficient_metal', neededGrams: '1.383' });
   await server.passSeconds(61);
@@ -33,15 +47,27 @@ test('each refusal names its figure, and moves nothing', async () => {
 });
 
 test('metal paid cannot be resold before shipment, and the customer has 30 minutes to cancel', async () => {
-  const [trader, operator, free] = [await server.trader({ gold: '2' }), await server.operator('fulfilment'), await freeGold()];
-  const { id } = await trader.post('/store-orders', await cart('metal', { address: { ...address, line: '<script>x</script>' } }));
+  const [trader, operator, free] = [
+    await server.trader({ gold: '2' }),
+    await server.operator('fulfilment'),
+    await freeGold(),
+  ];
+  const { id } = await trader.post(
+    '/store-orders',
+    await cart('metal', { address: { ...address, line: '<script>x</script>' } }),
+  );
   const url = `/operator/store-orders/${id}`;
   await server.passSeconds(1_801);
   expect([(await trader.refused(`/store-orders/${id}/cancel`)).code, await freeGold()]).toEqual(['too_late', free]);
-  expect([await operator.get(`${url}/slip`), await trader.get(`/store-orders/${id}/invoice`)]).toEqual(Array(2).fill(expect.stringContaining('&lt;script&gt;')));
+  expect([await operator.get(`${url}/slip`), await trader.get(`/store-orders/${id}/invoice`)]).toEqual(
+    Array(2).fill(expect.stringContaining('&lt;script&gt;')),
+  );
   await operator.post(`${url}/state`, { state: 'packed' });
   await operator.post(`${url}/state`, { state: 'shipped', shipmentCode: 'P-1' });
-  expect([(await freeGold()) - free, (await operator.refused(`${url}/state`, { state: 'cancelled' })).status]).toEqual([expect.closeTo(1.383), 422]);
+  expect([(await freeGold()) - free, (await operator.refused(`${url}/state`, { state: 'cancelled' })).status]).toEqual([
+    expect.closeTo(1.383),
+    422,
+  ]);
 });
 
 test('VAT falls on the making fee alone', async () => {
@@ -52,7 +78,8 @@ test('VAT falls on the making fee alone', async () => {
 
 test('the catalogue exports, and imports again from that file', async () => {
   const operator = await server.operator('fulfilment');
-  const file = (await operator.send('GET', '/operator/products?format=xlsx', undefined, { 'accept-language': 'fa' })).bytes;
+  const file = (await operator.send('GET', '/operator/products?format=xlsx', undefined, { 'accept-language': 'fa' }))
+    .bytes;
   const before = await operator.get('/operator/products');
   expect(await operator.post('/operator/products/import', form({ file }))).toMatchObject({ problems: [], rowCount: 6 });
   expect(await operator.get('/operator/products')).toEqual(before);

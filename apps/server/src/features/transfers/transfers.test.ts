@@ -8,30 +8,54 @@ const transfer = (recipientCode) => ({ metal: 'gold', grams: '0.5', recipientCod
 describe('through the local provider', () => {
   const server = useServer({ env: () => ({ LOG_LEVEL: 'silent' }) });
 
-  test.each([['FRIEND', 'done', '1.500'], ['SILENT', 'done', '1.500'], ['REFUSE', 'failed', '2.000']])('to %s it ends %s, with %s g left', async (code, state, gold) => {
+  test.each([
+    ['FRIEND', 'done', '1.500'],
+    ['SILENT', 'done', '1.500'],
+    ['REFUSE', 'failed', '2.000'],
+  ])('to %s it ends %s, with %s g left', async (code, state, gold) => {
     const trader = await server.trader({ gold: '2' });
     const { id } = await trader.post('/transfers', transfer(code));
     await server.passSeconds(60);
     await server.passSeconds(60);
-    expect([(await trader.get(`/transfers/${id}`)).state, await balances(trader)]).toMatchObject([state, { gold, lockedGold: '0.000' }]);
+    expect([(await trader.get(`/transfers/${id}`)).state, await balances(trader)]).toMatchObject([
+      state,
+      { gold, lockedGold: '0.000' },
+    ]);
   });
 
   test('a transfer in is credited once, at the sell price, with no profit', async () => {
     const trader = await server.trader();
-    await server.visitor.post('/sandbox/transfers/incoming', { reference: 'Z-1', phone: trader.phone, metal: 'gold', grams: '2' });
+    await server.visitor.post('/sandbox/transfers/incoming', {
+      reference: 'Z-1',
+      phone: trader.phone,
+      metal: 'gold',
+      grams: '2',
+    });
     await server.passSeconds(1);
-    expect((await trader.get('/portfolio')).holdings[0]).toMatchObject({ grams: '2.000', costRial: '17900000', profitRial: '0' });
+    expect((await trader.get('/portfolio')).holdings[0]).toMatchObject({
+      grams: '2.000',
+      costRial: '17900000',
+      profitRial: '0',
+    });
   });
 });
 
 describe('run by operators', () => {
-  const server = useServer({ assemble: (assembly) => ({ ...assembly, providers: (platform) => ({ ...assembly.providers(platform), transfer: operatorRunTransfers }) }) });
+  const server = useServer({
+    assemble: (assembly) => ({
+      ...assembly,
+      providers: (platform) => ({ ...assembly.providers(platform), transfer: operatorRunTransfers }),
+    }),
+  });
 
   test('it is off until enabled; then grams stay locked until a result, and a refusal takes two operators', async () => {
     const [trader, operator] = [await server.trader({ gold: '2' }), await server.operator('finance')];
     expect((await trader.refused('/transfers', transfer('A'))).detail).toBe('Transfers are not offered at present.');
     await server.setting('transfers.operatorRun', true);
-    const [sent, refused] = [await trader.post('/transfers', transfer('A')), await trader.post('/transfers', transfer('B'))];
+    const [sent, refused] = [
+      await trader.post('/transfers', transfer('A')),
+      await trader.post('/transfers', transfer('B')),
+    ];
     await server.passSeconds(31 * 60);
     expect((await operator.get('/operator/attention')).alerts.map(({ name }) => name)).toContain('transfer_stuck');
     await operator.post(`/operator/transfers/${sent.id}/done`, { externalRef: 'Z-9' });
@@ -43,7 +67,17 @@ describe('run by operators', () => {
 
   test('a hand-recorded transfer in is backed by the vault, and credited once for its reference', async () => {
     const [trader, operator] = [await server.trader(), await server.operator('finance')];
-    const record = async (grams) => (await server.approve(await operator.post('/operator/transfers', { phone: trader.phone, metal: 'gold', grams, externalRef: 'Z-2' }))).state;
-    expect([await record('2000000'), await record('1'), await record('1'), (await balances(trader)).gold]).toEqual(['failed', 'applied', 'failed', '1.000']);
+    const record = async (grams) =>
+      (
+        await server.approve(
+          await operator.post('/operator/transfers', { phone: trader.phone, metal: 'gold', grams, externalRef: 'Z-2' }),
+        )
+      ).state;
+    expect([await record('2000000'), await record('1'), await record('1'), (await balances(trader)).gold]).toEqual([
+      'failed',
+      'applied',
+      'failed',
+      '1.000',
+    ]);
   });
 });

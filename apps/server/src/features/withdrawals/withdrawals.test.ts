@@ -14,12 +14,18 @@ async function sentBatch(...traders) {
   await server.moveClock(withdrawals.at(-1).cycleAt);
   const operator = await server.operator('finance');
   const [batch] = (await operator.get('/operator/paya')).items;
-  return { withdrawals, operator, file: async (format) => (await operator.send('GET', `/operator/paya/${batch.id}/file?format=${format}`)).bytes };
+  return {
+    withdrawals,
+    operator,
+    file: async (format) => (await operator.send('GET', `/operator/paya/${batch.id}/file?format=${format}`)).bytes,
+  };
 }
 
 test('the next cycle skips Fridays and the holidays in the calendar', async () => {
   const [trader, operator] = [await server.trader({ rial: '500000' }), await server.operator()];
-  expect((await operator.get('/operator/holidays?limit=200')).items.map(({ day }) => day)).toEqual(expect.arrayContaining(['2027-03-20', '2027-03-21', '2027-03-24']));
+  expect((await operator.get('/operator/holidays?limit=200')).items.map(({ day }) => day)).toEqual(
+    expect.arrayContaining(['2027-03-20', '2027-03-21', '2027-03-24']),
+  );
   await server.moveClock('2032-01-29T16:30:00Z');
   await operator.post('/operator/holidays', { date: '۱۴۱۰/۱۱/۱۱', title: 'Closed for snow' });
   const withdrawal = await withdraw(trader);
@@ -49,7 +55,10 @@ test('a batch debits its rows, is the same bytes each time, and keeps a hostile 
   const name = '=1+1 <b> & "علی"';
   await server.services.db.updateTable('users').set({ full_name: name }).where('id', '=', trader.id).execute();
   const { withdrawals, operator, file } = await sentBatch(trader);
-  expect([await balances(trader), (await trader.refused(`/withdrawals/${withdrawals[0].id}/cancel`)).status]).toMatchObject([{ rial: '0', lockedRial: '0' }, 422]);
+  expect([
+    await balances(trader),
+    (await trader.refused(`/withdrawals/${withdrawals[0].id}/cancel`)).status,
+  ]).toMatchObject([{ rial: '0', lockedRial: '0' }, 422]);
   const [ccti, csv, xlsx] = await Promise.all(['ccti', 'csv', 'xlsx'].map(file));
   expect(String(ccti)).toContain('<Nm>=1+1 &lt;b&gt; &amp; &quot;علی&quot;</Nm>');
   expect(String(csv)).toContain(`"'=1+1 <b> & ""علی"""`);
@@ -58,7 +67,10 @@ test('a batch debits its rows, is the same bytes each time, and keeps a hostile 
   await server.setting('dealer.name', 'Another name');
   await server.passSeconds(86_400);
   expect(await Promise.all(['ccti', 'csv', 'xlsx'].map(file))).toEqual([ccti, csv, xlsx]);
-  expect([await stateOf(trader, withdrawals[0]), (await operator.get('/operator/attention')).alerts.map((alert) => alert.name)]).toEqual(['sentToPaya', expect.arrayContaining(['paya_overdue'])]);
+  expect([
+    await stateOf(trader, withdrawals[0]),
+    (await operator.get('/operator/attention')).alerts.map((alert) => alert.name),
+  ]).toEqual(['sentToPaya', expect.arrayContaining(['paya_overdue'])]);
 });
 
 test('a settled row can still be returned, and refunds once', async () => {
@@ -66,19 +78,35 @@ test('a settled row can still be returned, and refunds once', async () => {
   const { withdrawals, operator } = await sentBatch(trader);
   const url = `/operator/withdrawals/${withdrawals[0].id}`;
   await operator.post(`${url}/settle`);
-  const proposals = [await operator.post(`${url}/return`, { reason: 'Closed' }), await operator.post(`${url}/return`, { reason: 'Closed' })];
+  const proposals = [
+    await operator.post(`${url}/return`, { reason: 'Closed' }),
+    await operator.post(`${url}/return`, { reason: 'Closed' }),
+  ];
   expect((await balances(trader)).rial).toBe('0');
-  expect([(await server.approve(proposals[0])).state, (await server.approve(proposals[1])).state]).toEqual(['applied', 'failed']);
+  expect([(await server.approve(proposals[0])).state, (await server.approve(proposals[1])).state]).toEqual([
+    'applied',
+    'failed',
+  ]);
   expect([(await balances(trader)).rial, await stateOf(trader, withdrawals[0])]).toEqual(['500000', 'returned']);
 });
 
 test('a results file names its unknown and repeated rows, and changes nothing until accepted', async () => {
   const trader = await server.trader({ rial: '1000000' });
   const { withdrawals, operator, file } = await sentBatch(trader, trader);
-  const [header, first, second] = String(await file('csv')).trim().split('\r\n');
-  const results = () => form({ file: Buffer.from([header, `${first}موفق`, `${second}Returned`, `${first}برگشتی`, 'W221300000000123,,,,,settled'].join('\n')) });
+  const [header, first, second] = String(await file('csv'))
+    .trim()
+    .split('\r\n');
+  const results = () =>
+    form({
+      file: Buffer.from(
+        [header, `${first}موفق`, `${second}Returned`, `${first}برگشتی`, 'W221300000000123,,,,,settled'].join('\n'),
+      ),
+    });
   const states = () => Promise.all(withdrawals.map((withdrawal) => stateOf(trader, withdrawal)));
-  expect((await operator.post('/operator/paya/import?dryRun=true', results())).problems).toMatchObject([{ row: 4, code: 'repeated' }, { row: 5, code: 'unknown' }]);
+  expect((await operator.post('/operator/paya/import?dryRun=true', results())).problems).toMatchObject([
+    { row: 4, code: 'repeated' },
+    { row: 5, code: 'unknown' },
+  ]);
   expect(await states()).toEqual(['sentToPaya', 'sentToPaya']);
   await operator.post('/operator/paya/import', results());
   await server.approve((await operator.get('/operator/approvals?state=pending')).items[0]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { glob, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStore } from './file-store.ts';
 
@@ -24,5 +24,10 @@ export function diskFiles(folder: string): FileStore {
     },
     get: async (key) => readFile(pathOf(key)),
     delete: async (key) => rm(pathOf(key), { force: true }),
+    async *keys(): AsyncIterable<string> {
+      for await (const entry of glob('**', { cwd: folder, withFileTypes: true }))
+        if (entry.isFile() && !entry.name.endsWith('.part'))
+          yield path.relative(folder, path.join(entry.parentPath, entry.name)).replaceAll(path.sep, '/');
+    },
   };
 }

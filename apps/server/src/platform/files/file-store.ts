@@ -4,4 +4,5 @@ export interface FileStore {
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer>;
   delete(key: string): Promise<void>;
+  keys(): AsyncIterable<string>;
 }

@@ -1,0 +1,27 @@
+const LIBRARIES_TO_COMPILE =
+  '@lingui|@formatjs|@messageformat|@shopify/flash-list|@noble|lucide-react-native|d3-|internmap|vazirmatn';
+
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  // The app polls for prices for as long as it lives.
+  forceExit: true,
+  projects: ['ios', 'android'].map((os) => {
+    const {
+      transform,
+      transformIgnorePatterns: [ignored, ...alsoIgnored],
+    } = require(`jest-expo/${os}/jest-preset`);
+    return {
+      preset: `jest-expo/${os}`,
+      displayName: os,
+      testMatch: ['<rootDir>/test/*.test.tsx'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      moduleNameMapper: { '^~/(.*)': '<rootDir>/src/$1' },
+      setupFiles: ['<rootDir>/test/native-modules.js'],
+      globalSetup: '<rootDir>/test/start-sandbox.js',
+      globalTeardown: '<rootDir>/test/stop-sandbox.js',
+      transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${LIBRARIES_TO_COMPILE}|`), ...alsoIgnored],
+    };
+  }),
+};

@@ -1,0 +1,1 @@
+export { spawnServer } from '../../server/test/spawn-server.ts';
