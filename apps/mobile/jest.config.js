@@ -1,5 +1,5 @@
 const LIBRARIES_TO_COMPILE =
-  '@lingui|@formatjs|@messageformat|@shopify/flash-list|@noble|lucide-react-native|d3-|internmap|vazirmatn';
+  '@lingui|@formatjs|@messageformat|@shopify/flash-list|@noble|lucide-react-native|d3-|internmap|vazirmatn|uuid';
 
 module.exports = {
   testTimeout: 120_000,

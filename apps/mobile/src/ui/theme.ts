@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '~/state/preferences';
 
 const fixed = {
@@ -57,8 +58,12 @@ export const typeScale = {
   figure: { fontSize: 34, lineHeight: 46 },
 };
 
+/** Listened to once: on the web, `useColorScheme` subscribes again at each render of each text. */
+const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
+
 export function useIsDark(): boolean {
-  const [chosen, system] = [usePreferences(({ theme }) => theme), useColorScheme()];
+  const [chosen, system] = [usePreferences(({ theme }) => theme), useSystemScheme().colorScheme];
   return (chosen === 'system' ? system : chosen) === 'dark';
 }
 

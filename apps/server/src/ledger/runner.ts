@@ -59,9 +59,9 @@ export async function createRunner(platform: Platform, authorise: Authorise): Pr
   }
 
   async function drain(command: AnyCommand, lane: Waiting[]): Promise<void> {
+    // Lets the requests that have already reached the process join the first batch.
+    await nextTurn();
     while (lane.length > 0) {
-      // Lets the requests that have already reached the process join this batch.
-      await nextTurn();
       const now = performance.now();
       const taken = lane.splice(0, command.batchSize ?? 1);
       for (const call of taken) if (call.deadline < now) call.reject(unavailable());
@@ -69,11 +69,13 @@ export async function createRunner(platform: Platform, authorise: Authorise): Pr
       if (calls.length === 0) continue;
 
       const outcomes = await attempt(command, calls);
-      calls.forEach((call, index) => {
-        const outcome = outcomes[index];
-        if (outcome === BUSY) lane.push(call);
-        else if (outcome instanceof Error) call.reject(outcome);
-        else call.resolve(outcome);
+      lane.push(...calls.filter((_call, index) => outcomes[index] === BUSY));
+      // Answers go out a turn later, while the database is already at work on the next batch.
+      setImmediate(() => {
+        for (const [index, outcome] of outcomes.entries()) {
+          if (outcome instanceof Error) calls[index]?.reject(outcome);
+          else if (outcome !== BUSY) calls[index]?.resolve(outcome);
+        }
       });
       if (outcomes.every((outcome) => outcome === BUSY)) await sleep(BUSY_PAUSE_MS);
     }

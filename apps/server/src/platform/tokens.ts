@@ -2,6 +2,9 @@ import { createSigner, createVerifier } from 'fast-jwt';
 import type { SignedInCustomer } from './api/routes.ts';
 import type { Keyring } from './keyring.ts';
 
+/** A signature is checked once for each recent token, which is its own cache key. Expiry still applies. */
+const remembered = { cache: 10_000, cacheKeyBuilder: (token: string): string => token };
+
 /** A token only names a session, which is looked up on every request, so that revoking it takes effect at once. */
 export interface Tokens {
   /** Without a lifetime the token lasts as long as its session. */
@@ -13,7 +16,9 @@ export interface Tokens {
 export function createTokens(keys: Keyring, audience: 'customer' | 'operator'): Tokens {
   const keyOf = (keyId?: string): Buffer => keys.derive(`${audience} token`, keyId).export();
   const sign = createSigner({ key: keyOf(), algorithm: 'HS256', kid: keys.ids[0] });
-  const verifiers = keys.ids.map((keyId) => createVerifier({ key: keyOf(keyId), algorithms: ['HS256'] }));
+  const verifiers = keys.ids.map((keyId) =>
+    createVerifier({ key: keyOf(keyId), algorithms: ['HS256'], ...remembered }),
+  );
 
   return {
     issue: ({ id, sessionId }, lifetimeSeconds) =>

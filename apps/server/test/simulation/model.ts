@@ -20,8 +20,8 @@ const halfUp = (amount: bigint, divisor: bigint): bigint => (2n * amount + divis
 export const grams = (mg: bigint): string => `${mg / 1_000n}.${String(mg % 1_000n).padStart(3, '0')}`;
 
 export function total(side: Side, mg: bigint, price: bigint): bigint {
-  const value = halfUp(mg * price, 1_000n);
-  return side === 'buy' ? value + halfUp(value, 200n) : value - halfUp(value, 200n);
+  const [value, commission] = [halfUp(mg * price, 1_000n), halfUp(mg * price, 200_000n)];
+  return side === 'buy' ? value + commission : value - commission;
 }
 
 export class Account {

@@ -3,11 +3,11 @@ import { tomanInWords } from '@goldsilver/domain/format';
 import { toLatinDigits } from '@goldsilver/domain/typing';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { queries } from '~/api/client';
 import { useMe, useOnline, useUnlocked } from '~/api/hooks';
+import { newRequestId } from '~/api/request-id';
 import { unlockSigner } from '~/device/biometrics';
 import { Banner, Button, Failure, Hint, PinField, Sheet, Stack, Text, useFormat } from '~/ui';
 import { type Confirmation, confirm, useConfirmation } from './confirmation';
@@ -40,7 +40,7 @@ function ConfirmSheet({
       // An earlier request that did go through is shown first: this one may be the customer repeating it.
       const earlier = unanswered.current ? undefined : await resolvePending(userId);
       if (earlier) return earlier;
-      unanswered.current ??= randomUUID();
+      unanswered.current ??= newRequestId();
       const answer = await sendTracked(
         userId,
         { requestId: unanswered.current, receiptPath },

@@ -1,11 +1,11 @@
 import { isUnknownOutcome } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { api } from '~/api/client';
 import { useGet, useOnline } from '~/api/hooks';
+import { newRequestId } from '~/api/request-id';
 import { depositReturn, openGateway } from '~/device/platform';
 import { useCardChoice } from '~/features/cards/card-choice';
 import { HaltNotice } from '~/features/prices/halt-notice';
@@ -18,7 +18,7 @@ export function DepositScreen(): ReactNode {
   const unanswered = useRef<string>(undefined);
   const pay = useMutation({
     async mutationFn() {
-      unanswered.current ??= randomUUID();
+      unanswered.current ??= newRequestId();
       const { id, redirectUrl } = await api.post('/deposits', {
         requestId: unanswered.current,
         body: { amountRial: String(amount.value), cardId: card?.id ?? '', returnTo: depositReturn },

@@ -1,7 +1,7 @@
 import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Badge, Change, Hint, Inline, Money, space, Text, useColours, useFormat } from '~/ui';
 
@@ -26,12 +26,13 @@ export function useTypeNames(): Record<Transaction['type'], string> {
   };
 }
 
-export function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
+/** Memoised, since a list renders its rows again whenever it fetches a page. */
+export const TransactionRow = memo(function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { id, type, status, metal, grams, amountRial, changePercent } = transaction;
   const price = transaction.price === null ? undefined : format.money(transaction.price);
-  const { line, sunken } = useColours();
+  const { sunken } = useColours();
   const label = [useTypeNames()[type], grams && format.grams(grams), metal && format.metal(metal)]
     .filter(Boolean)
     .join(' ');
@@ -43,8 +44,7 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       style={({ pressed }) => ({
         paddingHorizontal: space.l,
         paddingVertical: space.m,
-        borderBottomWidth: 1,
-        borderColor: line,
+
         backgroundColor: pressed ? sunken : undefined,
       })}
     >
@@ -71,4 +71,4 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       </Inline>
     </Pressable>
   );
-}
+});

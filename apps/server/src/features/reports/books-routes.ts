@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import {
   type Asset,
-  checkBooks,
   customerAccounts,
   dealerAccounts,
   entryNames,
@@ -16,6 +15,7 @@ import { listRoute } from '../../platform/api/list-route.ts';
 import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
 import { loadMarket } from '../prices/index.ts';
+import { auditBooks } from './audit-books.ts';
 import { bankMovementRequest, recordBankMovement } from './bank-movements.ts';
 import { closeDay } from './daily-close.ts';
 
@@ -44,18 +44,14 @@ const closeSchema = z.object({
 });
 
 export function booksRoutes(api: Api, services: Services): void {
-  const { db, features, runner } = services;
+  const { db, runner } = services;
 
   api.get(
     '/operator/books/check',
     route(['finance'], 'Recompute the books', {
       response: { 200: z.object({ ok: z.boolean(), problems: z.array(z.string()) }) },
     }),
-    () =>
-      checkBooks(
-        db,
-        features.flatMap(({ books }) => books ?? []),
-      ),
+    () => auditBooks(services),
   );
 
   listRoute(api, services, {

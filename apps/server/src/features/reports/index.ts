@@ -1,5 +1,6 @@
 import { readTotals } from '../../ledger/index.ts';
-import type { Feature } from '../feature.ts';
+import type { Alert, Feature, Services } from '../feature.ts';
+import { auditDaily, booksAlerts } from './audit-books.ts';
 import { booksRoutes } from './books-routes.ts';
 import { rollUpTrading } from './daily-trading.ts';
 import { migrations } from './tables.ts';
@@ -7,28 +8,20 @@ import { todayRoutes } from './today-routes.ts';
 
 export { readAttention } from './today-routes.ts';
 
+async function cashAlerts({ db }: Services): Promise<Alert[]> {
+  const total = await readTotals(db);
+  const short = -total('bank', 'rial') - total('gateway', 'rial') < total('wallet', 'rial') + total('paya', 'rial');
+  const text = { en: "Cash does not cover customers' wallets.", fa: 'نقدینگی، موجودی کیف پول مشتریان را پوشش نمی‌دهد.' };
+  return short ? [{ name: 'cash_short', page: 'books', text }] : [];
+}
+
 export const reports: Feature = {
   name: 'reports',
   migrations,
-  jobs: [rollUpTrading],
+  jobs: [rollUpTrading, auditDaily],
   routes(api, services) {
     todayRoutes(api, services);
     booksRoutes(api, services);
   },
-  async alerts({ db }) {
-    const total = await readTotals(db);
-    const short = -total('bank', 'rial') - total('gateway', 'rial') < total('wallet', 'rial') + total('paya', 'rial');
-    return short
-      ? [
-          {
-            name: 'cash_short',
-            page: 'books',
-            text: {
-              en: "Cash does not cover customers' wallets.",
-              fa: 'نقدینگی، موجودی کیف پول مشتریان را پوشش نمی‌دهد.',
-            },
-          },
-        ]
-      : [];
-  },
+  alerts: async (services) => (await Promise.all([booksAlerts(services), cashAlerts(services)])).flat(),
 };

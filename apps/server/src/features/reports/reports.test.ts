@@ -53,3 +53,16 @@ test("the daily close lists a gateway's unsettled deposits until the settlement 
     '0',
   ]);
 });
+
+test('the nightly books check raises an alert, which a clean check clears', async () => {
+  const [{ id }, operator] = [await server.trader({ rial: '100' }), await server.operator()];
+  const setBalance = (balance) =>
+    server.services.db.updateTable('wallets').set({ balance }).where('user_id', '=', id).execute();
+  const alerts = async () => (await operator.get('/operator/attention')).alerts.map(({ name }) => name);
+  await setBalance(101n);
+  await server.passSeconds(86_400);
+  expect(await alerts()).toContain('books_wrong');
+  await setBalance(100n);
+  await operator.get('/operator/books/check');
+  expect(await alerts()).not.toContain('books_wrong');
+});

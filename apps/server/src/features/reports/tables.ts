@@ -13,6 +13,7 @@ declare module '../../platform/database/tables.ts' {
       day: Day;
       reference: string;
     };
+    books_checks: { day: Day; ok: boolean };
     daily_trading: { day: Day; volume_rial: Rial; commission_rial: Rial; counted_until: Date };
   }
 }
@@ -23,5 +24,6 @@ export const migrations: Migrations = {
     create index on bank_movements (day);
     create unique index one_movement_for_each_reference on bank_movements (kind, reference);
 
+    create table books_checks (day date primary key, ok boolean not null);
     create table daily_trading (day date primary key, volume_rial bigint not null, commission_rial bigint not null, counted_until timestamptz not null);`,
 };

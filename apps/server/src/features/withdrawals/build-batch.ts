@@ -20,6 +20,8 @@ const buildBatch = defineCommand<Due[], { queued: Queued[]; serial: number }, nu
   guard: 'send',
   customers: (due) => due.map(({ user_id }) => user_id),
   async load(db, [{ input }]) {
+    // A full batch takes seconds to decide, which must not be mistaken for a frozen process.
+    await sql`set local idle_in_transaction_session_timeout = '20s'`.execute(db);
     const { rows } =
       await sql<Queued>`select id, user_id, amount_rial, cycle_at from unnest(${input.map(({ id }) => id)}::uuid[]) id join withdrawals using (id) where state = 'queued'`.execute(
         db,

@@ -11,7 +11,7 @@ import { type ImportedTable, oneOf, sift, siftRepeats, textUpTo } from '../../pl
 import type { Services } from '../feature.ts';
 import { propose } from '../operators/index.ts';
 import { referenceOf } from './batch-files.ts';
-import { canBecome, payaReturn, type ResultRow, recordResults } from './record-results.ts';
+import { canBecome, payaReturn, type ResultRow, recordInParts } from './record-results.ts';
 import type { Withdrawal } from './tables.ts';
 
 interface Row {
@@ -118,7 +118,7 @@ export function importResultsRoute(api: Api, services: Services): void {
         };
         await propose(services, payaReturn, proposal, { ...caller, requestId: idFor(caller.requestId, 'returns') });
       }
-      if (settled.length > 0) await services.runner.run(recordResults, { result: 'settled', rows: settled }, caller);
+      if (settled.length > 0) await recordInParts(services.runner, 'settled', settled, caller);
     },
   });
 }

@@ -1,12 +1,15 @@
 import { formatRial } from '@goldsilver/domain/format';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { defineCommand, line } from '../../ledger/index.ts';
+import { type Caller, defineCommand, line, type Runner } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
+import { idFor } from '../../platform/ids.ts';
 import type { Notice } from '../../platform/outbox.ts';
-import { alreadyDecided } from '../../platform/refusal.ts';
+import { alreadyDecided, Refusal } from '../../platform/refusal.ts';
 import { defineApproval } from '../feature.ts';
 import type { Withdrawal } from './tables.ts';
+
+const PART_ROWS = 500;
 
 const resultRow = z.object({ id: field.id, userId: field.id, note: z.string() });
 export type ResultRow = z.output<typeof resultRow>;
@@ -69,6 +72,22 @@ export const recordResults = defineCommand<{ result: Result; rows: ResultRow[] }
   },
 });
 
+/** A long file is recorded in parts, so that no commit keeps trades waiting. Running it again finishes what is left. */
+export async function recordInParts(runner: Runner, result: Result, rows: ResultRow[], caller: Caller): Promise<void> {
+  let anyRecorded = false;
+  for (let first = 0; first < rows.length; first += PART_ROWS) {
+    const part = rows.slice(first, first + PART_ROWS);
+    const requestId = idFor(caller.requestId, ...part.map(({ id }) => id));
+    try {
+      await runner.run(recordResults, { result, rows: part }, { ...caller, requestId });
+      anyRecorded = true;
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.code !== alreadyDecided().code) throw error;
+    }
+  }
+  if (!anyRecorded) throw alreadyDecided();
+}
+
 export const payaReturn = defineApproval({
   kind: 'withdrawals.return',
   roles: ['finance'],
@@ -77,5 +96,5 @@ export const payaReturn = defineApproval({
     en: `Refund ${formatRial(totalRial, 'en')} that Paya returned (rows: ${rows.length}). ${rows[0]?.note ?? ''}`,
     fa: `بازگشت ${formatRial(totalRial, 'fa')} برگشتی پایا به کیف پول (${rows.length} ردیف). ${rows[0]?.note ?? ''}`,
   }),
-  apply: ({ runner }, { rows }, caller) => runner.run(recordResults, { result: 'returned', rows }, caller),
+  apply: ({ runner }, { rows }, caller) => recordInParts(runner, 'returned', rows, caller),
 });

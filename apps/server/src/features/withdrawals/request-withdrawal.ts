@@ -26,19 +26,28 @@ export async function loadNextCycle(db: Db, { now, settings }: Moment): Promise<
 
 export const requestWithdrawal = defineCommand<
   z.output<typeof withdrawalRequest>,
-  [Refusal | undefined, Card | Refusal, User, Date],
+  { halted?: Refusal; cycleAt: Date; payees: Map<object, [Card | Refusal, User]> },
   WithdrawalView
 >({
   name: 'withdrawals.request',
   guard: 'send',
-  load: (db, [{ input, userId }], moment) =>
-    Promise.all([
+  // When people are afraid, they all ask for their money at once.
+  batchSize: 100,
+  async load(db, calls, moment) {
+    const [halted, cycleAt, payees] = await Promise.all([
       loadServiceHalt(db, 'withdrawals'),
-      loadUsableCard(db, userId, input.cardId),
-      getUser(db, userId),
       loadNextCycle(db, moment),
-    ]),
-  decide({ amountRial }, { userId, loaded: [halted, card, user, cycleAt], changes, settings, now }) {
+      Promise.all(
+        calls.map(
+          async ({ input, userId }) =>
+            [input, await Promise.all([loadUsableCard(db, userId, input.cardId), getUser(db, userId)])] as const,
+        ),
+      ),
+    ]);
+    return { halted, cycleAt, payees: new Map(payees) };
+  },
+  decide(request, { userId, loaded: { halted, cycleAt, payees }, changes, settings, now }) {
+    const [{ amountRial }, [card, user]] = [request, payees.get(request) as [Card | Refusal, User]];
     if (card instanceof Refusal) return card;
     const refusal =
       halted ??

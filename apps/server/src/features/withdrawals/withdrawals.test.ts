@@ -112,3 +112,21 @@ test('a results file names its unknown and repeated rows, and changes nothing un
   await server.approve((await operator.get('/operator/approvals?state=pending')).items[0]);
   expect(await states()).toEqual(['settled', 'returned']);
 });
+
+test('simultaneous withdrawals stay within the wallet, and a long results file is recorded whole', async () => {
+  await server.setting('ledger.requestsPerMinute', 10_000);
+  const [trader, operator] = [await server.trader({ rial: '510000' }), await server.operator()];
+  const answers = await Promise.all(
+    Array.from({ length: 520 }, () =>
+      trader.send('POST', '/withdrawals', { amountRial: '1000', cardId: trader.cardId }),
+    ),
+  );
+  const queued = answers.filter(({ status }) => status < 300);
+  expect(queued).toHaveLength(510);
+  await server.moveClock(queued[0].body.cycleAt);
+  const [batch] = (await operator.get('/operator/paya')).items;
+  const [header, ...rows] = (await operator.get(`/operator/paya/${batch.id}/file?format=csv`)).trim().split('\r\n');
+  const file = Buffer.from([header, ...rows.map((row) => `${row}settled`)].join('\n'));
+  expect((await operator.post('/operator/paya/import', form({ file }))).problems).toEqual([]);
+  for (const { body } of queued) expect(await stateOf(trader, body)).toBe('settled');
+});

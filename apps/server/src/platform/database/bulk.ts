@@ -17,6 +17,11 @@ export interface Bulk {
   update(table: string, keys: string[], columns: string[], rows: Row[]): Statement;
 }
 
+/** The driver quotes and escapes every element of an array. Numbers need neither, and are most of what a batch writes. */
+function toArray(values: unknown[], type: string | undefined): unknown {
+  return type === 'bigint' || type === 'integer' ? `{${values.map((value) => value ?? 'null').join()}}` : values;
+}
+
 export async function loadBulk(db: Db): Promise<Bulk> {
   const { rows: tables } = await sql<TableShape & { name: string }>`
     select relname as name, attrelid::int8::float8 as order, json_object_agg(attname, format_type(atttypid, null)) as types
@@ -35,7 +40,12 @@ export async function loadBulk(db: Db): Promise<Bulk> {
     const { types } = shapeOf(table);
     return {
       sql: `unnest(${columns.map((column, index) => `$${index + 1}::${types[column]}[]`).join()})`,
-      parameters: columns.map((column) => rows.map((row) => row[column])),
+      parameters: columns.map((column) =>
+        toArray(
+          rows.map((row) => row[column]),
+          types[column],
+        ),
+      ),
     };
   }
 
