@@ -1,6 +1,9 @@
 const LIBRARIES_TO_COMPILE =
   '@lingui|@formatjs|@messageformat|@shopify/flash-list|@noble|lucide-react-native|d3-|internmap|vazirmatn|uuid';
 
+const TIMERS =
+  'Date nextTick performance queueMicrotask requestAnimationFrame cancelAnimationFrame setImmediate clearImmediate setInterval clearInterval setTimeout clearTimeout';
+
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: 2,
@@ -15,6 +18,8 @@ module.exports = {
       preset: `jest-expo/${os}`,
       displayName: os,
       testMatch: ['<rootDir>/test/*.test.tsx'],
+      // The router's test helper turns on fake timers, which a real server does not follow.
+      fakeTimers: { doNotFake: TIMERS.split(' ') },
       resolver: 'react-native-reanimated/jest/resolver',
       moduleNameMapper: { '^~/(.*)': '<rootDir>/src/$1' },
       setupFiles: ['<rootDir>/test/native-modules.js'],

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { forgetSession, queries, serverUrl } from '~/api/client';
@@ -29,12 +30,12 @@ export const sandbox = (path: string, body: object = {}) => call('POST', `/sandb
 export async function open(initialUrl: string, person?: { token: string }): Promise<void> {
   forgetSession();
   queries.clear();
+  await AsyncStorage.clear();
   closeSheet(undefined);
   usePreferences.setState({ language: 'en' });
   useSession.setState({ token: person?.token });
   await renderRouter('./src/app', { initialUrl });
-  // The router's test helper turns on fake timers, which a real server does not follow.
-  jest.useRealTimers();
+
   // Answers arrive whenever the server sends them, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }

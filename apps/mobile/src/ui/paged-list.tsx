@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, Suspense, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Pages } from '~/api/hooks';
+import { FlashList } from '~/device/list';
 import { Stack } from './layout';
 import { Loaded } from './states';
 import { radius, space, useColours } from './theme';
@@ -23,33 +23,35 @@ export function PagedList<Item extends { id: string }>({ pages, header, empty, c
     [`border${side}Width`]: 1,
   });
   return (
-    <FlashList
-      testID="list"
-      tabIndex={0}
-      data={items}
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.l }}
-      onEndReachedThreshold={2}
-      onEndReached={() => pages.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}
-      ListHeaderComponent={
-        <Stack gap="l" style={{ paddingBottom: header ? space.l : 0 }}>
-          {header}
-        </Stack>
-      }
-      ListEmptyComponent={<Loaded query={pages}>{() => empty}</Loaded>}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            { backgroundColor: surface, borderColor: line, borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-            index === 0 && corners('Top'),
-            index === items.length - 1 && corners('Bottom'),
-          ]}
-        >
-          {children(item)}
-        </View>
-      )}
-    />
+    <Suspense>
+      <FlashList
+        testID="list"
+        tabIndex={0}
+        data={items}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.l }}
+        onEndReachedThreshold={2}
+        onEndReached={() => pages.hasNextPage && !pages.isFetchingNextPage && pages.fetchNextPage()}
+        ListHeaderComponent={
+          <Stack gap="l" style={{ paddingBottom: header ? space.l : 0 }}>
+            {header}
+          </Stack>
+        }
+        ListEmptyComponent={<Loaded query={pages}>{() => empty}</Loaded>}
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              { backgroundColor: surface, borderColor: line, borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+              index === 0 && corners('Top'),
+              index === items.length - 1 && corners('Bottom'),
+            ]}
+          >
+            {children(item)}
+          </View>
+        )}
+      />
+    </Suspense>
   );
 }

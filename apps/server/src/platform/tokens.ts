@@ -2,8 +2,8 @@ import { createSigner, createVerifier } from 'fast-jwt';
 import type { SignedInCustomer } from './api/routes.ts';
 import type { Keyring } from './keyring.ts';
 
-/** A signature is checked once for each recent token, which is its own cache key. Expiry still applies. */
-const remembered = { cache: 10_000, cacheKeyBuilder: (token: string): string => token };
+/** A recent token's signature is checked once. Its expiry still applies. */
+const REMEMBERED_TOKENS = 10_000;
 
 /** A token only names a session, which is looked up on every request, so that revoking it takes effect at once. */
 export interface Tokens {
@@ -17,7 +17,7 @@ export function createTokens(keys: Keyring, audience: 'customer' | 'operator'): 
   const keyOf = (keyId?: string): Buffer => keys.derive(`${audience} token`, keyId).export();
   const sign = createSigner({ key: keyOf(), algorithm: 'HS256', kid: keys.ids[0] });
   const verifiers = keys.ids.map((keyId) =>
-    createVerifier({ key: keyOf(keyId), algorithms: ['HS256'], ...remembered }),
+    createVerifier({ key: keyOf(keyId), algorithms: ['HS256'], cache: REMEMBERED_TOKENS }),
   );
 
   return {
