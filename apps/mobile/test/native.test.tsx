@@ -29,6 +29,7 @@ beforeEach(async () => {
 });
 
 afterAll(async () => {
+  jest.restoreAllMocks();
   await cleanup();
   queries.clear();
 });
@@ -196,7 +197,7 @@ describe('acceptance checks', () => {
   });
 
   test('9. at 21:00 chat is closed', async () => {
-    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-06-01T17:30:00Z'));
+    jest.spyOn(Date, 'now').mockReturnValue(new Date().setUTCHours(17, 30));
     await open('/support', await trader());
     await reads('chat-closed', 'opens at 8:00');
     expect(await see('call')).toBeDisabled();
