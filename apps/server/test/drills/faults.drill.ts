@@ -90,7 +90,7 @@ test('both servers outlive a crash of PostgreSQL', () =>
     await vi.waitFor(() => Promise.all(children.map(({ url }) => apiAt(url).get('/health'))), 30_000);
   }));
 
-test('a frozen server holds nobody up for long, and does nothing twice when it wakes', () =>
+test('a frozen server loses nothing, and does nothing twice when it wakes', () =>
   buyThrough(async () => {
     process.kill(children[1].pid, 'SIGSTOP');
     await sleep(12_000);
