@@ -16,6 +16,8 @@ declare module '../../platform/database/tables.ts' {
 
 const SHOWN = 10;
 
+export { parcelStates } from './parcel-states.ts';
+
 export const addresses: Feature = {
   name: 'addresses',
   migrations: {

@@ -8,6 +8,7 @@ import { listRoute } from '../../platform/api/list-route.ts';
 import { getOwned, ownRoutes } from '../../platform/api/own-routes.ts';
 import { type Api, needsConfirmation, needsRequestId, route } from '../../platform/api/routes.ts';
 import { countAttempt } from '../../platform/attempts.ts';
+import { parcelStates } from '../addresses/index.ts';
 import type { Services } from '../feature.ts';
 import { moveDelivery, moveRequest } from './move-delivery.ts';
 import { deliveryRequest, deliverySchema, deliveryView, minimumDelivery, requestDelivery } from './request-delivery.ts';
@@ -76,9 +77,7 @@ export function routes(api: Api, services: Services): void {
       state: column.state({
         requested: { en: 'Requested', fa: 'درخواست‌شده' },
         preparing: { en: 'Being prepared', fa: 'در حال آماده‌سازی' },
-        shipped: { en: 'Shipped', fa: 'ارسال‌شده' },
-        delivered: { en: 'Delivered', fa: 'تحویل‌شده' },
-        cancelled: { en: 'Cancelled', fa: 'لغوشده' },
+        ...parcelStates,
       }),
       createdAt: column.time,
       customerId: column.hidden,

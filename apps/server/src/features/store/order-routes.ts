@@ -7,6 +7,7 @@ import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { getOwned, ownRoutes } from '../../platform/api/own-routes.ts';
 import { type Api, languageOf, needsConfirmation, needsRequestId, route } from '../../platform/api/routes.ts';
+import { parcelStates } from '../addresses/index.ts';
 import type { Services } from '../feature.ts';
 import { dealerName } from '../settings/index.ts';
 import { checkOut, checkoutRequest } from './check-out.ts';
@@ -88,9 +89,7 @@ export function orderRoutes(api: Api, services: Services): void {
       state: column.state({
         paid: { en: 'Paid', fa: 'پرداخت‌شده' },
         packed: { en: 'Packed', fa: 'بسته‌بندی‌شده' },
-        shipped: { en: 'Shipped', fa: 'ارسال‌شده' },
-        delivered: { en: 'Delivered', fa: 'تحویل‌شده' },
-        cancelled: { en: 'Cancelled', fa: 'لغوشده' },
+        ...parcelStates,
       }),
       createdAt: column.time,
       customerId: column.hidden,
