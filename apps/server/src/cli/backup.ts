@@ -58,4 +58,5 @@ export async function restore(env: Environment, folder: string): Promise<void> {
   const files = await copyFiles(diskFiles(path.join(folder, 'files')), storeOf(env));
   await runTool(env, 'pg_restore', '--single-transaction', '--no-owner', '--no-privileges', dump);
   console.log(`Restored the database and ${files} files. Run "goldsilver books check" before serving.`);
+  if (env.SECRET_KEYS) await (await import('./keys.ts')).checkRestoredKeys(env);
 }

@@ -4,6 +4,7 @@ import { createKeyring } from '../platform/keyring.ts';
 import { createLog } from '../platform/log.ts';
 import type { PlatformParts } from '../platform/platform.ts';
 import { features } from './features.ts';
+import { keyUses, requireKeys } from './key-dependants.ts';
 import { liveProviders } from './live-providers.ts';
 import type { Assembly } from './start-server.ts';
 
@@ -31,5 +32,11 @@ export function liveParts(env: Environment): PlatformParts {
 export function liveAssembly(env: Environment): Assembly {
   const { providers, missing } = liveProviders(env, createLog(readConfig('live', env).logLevel));
   requireAll([...unset(env, ['DATABASE_URL', 'SECRET_KEYS', 'PUBLIC_URL']), ...missing]);
-  return { ...liveParts(env), features, providers: () => providers };
+  const quickToCount = keyUses.filter(({ inFiles }) => !inFiles);
+  return {
+    ...liveParts(env),
+    features,
+    providers: () => providers,
+    prepare: (services) => requireKeys(services, quickToCount),
+  };
 }

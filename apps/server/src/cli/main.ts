@@ -30,6 +30,25 @@ program
   .description('print a new key for SECRET_KEYS')
   .action(async () => console.log((await import('../platform/keyring.ts')).generateKey()));
 
+const keys = program.command('keys').description('change from one secret key to another');
+keys
+  .command('status')
+  .description('show what depends on each key')
+  .action(async () => (await import('./keys.ts')).showKeys(env));
+
+keys
+  .command('move')
+  .description('encrypt everything again under the first key of SECRET_KEYS')
+  .action(async () => (await import('./keys.ts')).moveToCurrentKey(env));
+
+keys
+  .command('retire <id>')
+  .description('confirm that nothing needs an old key any more')
+  .option('--reset-pins', 'give up the PINs still under it: their owners then need an identity review')
+  .action(async (id: string, options: { resetPins?: boolean }) =>
+    (await import('./keys.ts')).retireKey(env, id, options),
+  );
+
 program
   .command('migrate')
   .description('bring the live database up to date')

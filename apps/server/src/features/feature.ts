@@ -4,6 +4,7 @@ import type { BooksRules, Caller, Runner } from '../ledger/index.ts';
 import type { Api, Role } from '../platform/api/routes.ts';
 import type { Migrations } from '../platform/database/tables.ts';
 import type { Job } from '../platform/jobs.ts';
+import type { KeyUse } from '../platform/key-uses.ts';
 import type { Platform } from '../platform/platform.ts';
 import type { Setting } from '../platform/settings.ts';
 import type { Tokens } from '../platform/tokens.ts';
@@ -56,6 +57,8 @@ export interface Feature {
   routes?(api: Api, services: Services): void | Promise<void>;
   jobs?: Job<Services>[];
   books?: BooksRules;
+  /** Everything that it stores under a secret key, so that the key can be retired. */
+  keyUses?: KeyUse[];
   approvals?: Approval[];
   queues?: Queue[];
   alerts?(services: Services): Promise<Alert[]>;

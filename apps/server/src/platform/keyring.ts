@@ -24,12 +24,19 @@ export interface Keyring {
   derive(purpose: string, keyId?: string): KeyObject;
   hash(purpose: string, text: string, keyId?: string): string;
   matches(purpose: string, text: string, hash: string): boolean;
+  /** Whether the current key made this hash. */
+  isCurrent(hash: string): boolean;
   seal(purpose: string, plain: Buffer): Buffer;
   open(purpose: string, sealed: Buffer): Buffer;
 }
 
 export function generateKey(): string {
   return `${randomBytes(4).toString('hex')}:${randomBytes(KEY_BYTES).toString('base64url')}`;
+}
+
+/** The key that made a hash or a ciphertext. */
+export function keyIdOf(made: string | Buffer): string {
+  return made.slice(0, made.indexOf(':')).toString();
 }
 
 export function sameText(a: string, b: string): boolean {
@@ -39,15 +46,18 @@ export function sameText(a: string, b: string): boolean {
 
 /** `keys` is what `generateKey` makes, several separated by commas, the current one first. */
 export function createKeyring(keys: string): Keyring {
+  const listed = keys.split(',');
   const secrets = new Map(
-    keys.split(',').map((key): [string, Buffer] => {
+    listed.map((key): [string, Buffer] => {
       const [, id, secret] = KEY_PATTERN.exec(key.trim()) ?? [];
       if (!id || !secret) throw new Error('A secret key must be an id, a colon and 32 bytes in base64url');
       return [id, Buffer.from(secret, 'base64url')];
     }),
   );
+  if (secrets.size < listed.length) throw new Error('Two secret keys have the same id');
   const ids = [...secrets.keys()];
   const [currentId = ''] = ids;
+  const currentPrefix = `${currentId}:`;
   const derived = new Map<string, KeyObject>();
 
   function derive(purpose: string, keyId = currentId): KeyObject {
@@ -68,12 +78,13 @@ export function createKeyring(keys: string): Keyring {
     ids,
     derive,
     hash,
-    matches: (purpose, text, stored) => sameText(hash(purpose, text, stored.slice(0, stored.indexOf(':'))), stored),
+    matches: (purpose, text, stored) => sameText(hash(purpose, text, keyIdOf(stored)), stored),
+    isCurrent: (stored) => stored.startsWith(currentPrefix),
     seal(purpose, plain): Buffer {
       const nonce = randomBytes(NONCE_BYTES);
       const cipher = createCipheriv('aes-256-gcm', derive(purpose), nonce);
       return Buffer.concat([
-        Buffer.from(`${currentId}:`),
+        Buffer.from(currentPrefix),
         nonce,
         cipher.update(plain),
         cipher.final(),
@@ -82,8 +93,10 @@ export function createKeyring(keys: string): Keyring {
     },
     open(purpose, sealed): Buffer {
       const start = sealed.indexOf(':') + 1;
-      const key = derive(purpose, sealed.toString('ascii', 0, start - 1));
-      const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(start, start + NONCE_BYTES));
+      const nonce = sealed.subarray(start, start + NONCE_BYTES);
+      const decipher = createDecipheriv('aes-256-gcm', derive(purpose, keyIdOf(sealed)), nonce, {
+        authTagLength: TAG_BYTES,
+      });
       decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
       return Buffer.concat([decipher.update(sealed.subarray(start + NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
     },

@@ -51,10 +51,14 @@ function statementBytes({
   return utf8ToBytes(JSON.stringify(['goldsilver reserves 1', date, takenAt, figures, seal, sealedUntil]));
 }
 
+export function publicKeyOf(secretKey: Uint8Array): string {
+  return bytesToHex(ed25519.getPublicKey(secretKey));
+}
+
 export function signStatement(figures: Omit<Statement, 'publicKey' | 'signature'>, secretKey: Uint8Array): Statement {
   return {
     ...figures,
-    publicKey: bytesToHex(ed25519.getPublicKey(secretKey)),
+    publicKey: publicKeyOf(secretKey),
     signature: bytesToHex(ed25519.sign(statementBytes(figures), secretKey)),
   };
 }
@@ -91,8 +95,9 @@ function rootOf(
 /** Proves that the customer was counted in the signed total, and that the stated holding covers it. It needs no server. */
 export function verifyProof(proof: Proof, expected: { customerId?: string; publicKey?: string } = {}): Verdict {
   const { statement, parts } = proof;
-  if (!isSigned(statement) || (expected.publicKey && expected.publicKey !== statement.publicKey))
-    return { ok: false, fault: 'signature' };
+  // While the dealer changes keys there are two, separated by a comma.
+  const isTrusted = !expected.publicKey || expected.publicKey.split(/\s*,\s*/).includes(statement.publicKey);
+  if (!isSigned(statement) || !isTrusted) return { ok: false, fault: 'signature' };
   if (expected.customerId && expected.customerId !== proof.customerId) return { ok: false, fault: 'customer' };
   if (statement.items.map(({ metal }) => metal).join() !== metals.join()) return { ok: false, fault: 'tree' };
   // The same leaf shown twice would count twice.

@@ -1,5 +1,7 @@
+import { sealedColumn } from '../../platform/key-uses.ts';
 import type { Feature } from '../feature.ts';
 import { measureQueue } from '../measure-queue.ts';
+import { CARD_PURPOSE } from './read-cards.ts';
 import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
@@ -11,6 +13,9 @@ export const cards: Feature = {
   name: 'cards',
   migrations,
   routes,
+  keyUses: [
+    sealedColumn({ name: 'card numbers', table: 'bank_cards', column: 'sealed_number', purpose: CARD_PURPOSE }),
+  ],
   queues: [
     {
       name: 'cards',

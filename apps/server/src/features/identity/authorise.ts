@@ -4,8 +4,17 @@ import type { Authorise, CustomerCaller, Guard, Moment, Writes } from '../../led
 import { type Keyring, sameText } from '../../platform/keyring.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { type Refusal, unauthenticated } from '../../platform/refusal.ts';
-import { afterWrongPin, noWrongPins, pinLock, pinMatches } from './pin.ts';
-import { accountFrozen, kycPending, kycRequired, outflowHeld, pinRequired, wrongSignature } from './refusals.ts';
+import { afterWrongPin, noWrongPins, pinLock, pinMatches, rehashPin } from './pin.ts';
+import {
+  accountFrozen,
+  kycPending,
+  kycRequired,
+  outflowHeld,
+  pinRequired,
+  pinWantedOnce,
+  wrongSignature,
+} from './refusals.ts';
+import { BIOMETRIC_PURPOSE } from './sessions.ts';
 import type { User } from './tables.ts';
 
 type Standing = Pick<User, 'kyc_state' | 'frozen_at' | 'hold_until'>;
@@ -36,7 +45,7 @@ function signatureMatches(
   { value, signedText }: { value: string; signedText: string },
 ): boolean {
   if (!sealedSecret) return false;
-  const expected = createHmac('sha256', keys.open('biometric secret', sealedSecret)).update(signedText).digest('hex');
+  const expected = createHmac('sha256', keys.open(BIOMETRIC_PURPOSE, sealedSecret)).update(signedText).digest('hex');
   return sameText(expected, value.toLowerCase());
 }
 
@@ -50,11 +59,21 @@ function confirm(
 ): Refusal | undefined {
   const locked = pinLock(user, moment);
   if (locked) return locked;
-  if (caller.signature && !caller.pin)
-    return signatureMatches(keys, session.biometric_secret, caller.signature) ? undefined : wrongSignature();
-  if (!caller.pin || !user.pin_hash) return pinRequired();
+  if (!user.pin_hash) return pinRequired();
+  const underOldKey = !keys.isCurrent(user.pin_hash);
+  if (caller.signature && !caller.pin) {
+    if (!signatureMatches(keys, session.biometric_secret, caller.signature)) return wrongSignature();
+    // Someone who always uses a fingerprint would otherwise keep an old key alive for good.
+    return underOldKey ? pinWantedOnce() : undefined;
+  }
+  if (!caller.pin) return pinRequired();
 
   const right = pinMatches(keys, caller.actorId, caller.pin, user.pin_hash);
+  if (right && underOldKey) {
+    const moved = rehashPin(keys, caller.actorId, caller.pin);
+    Object.assign(user, moved);
+    writes.update('users', { id: caller.actorId }, moved);
+  }
   if (right && user.pin_failures === 0) return undefined;
   const { tries, refusal } = right ? { tries: noWrongPins, refusal: undefined } : afterWrongPin(user, moment);
   Object.assign(user, tries);

@@ -1,10 +1,12 @@
 import type { Feature } from '../feature.ts';
 import { authRoutes } from './auth-routes.ts';
+import { keyUses } from './key-uses.ts';
 import { profileRoutes } from './profile-routes.ts';
 import * as settings from './settings.ts';
 import { migrations } from './tables.ts';
 
 export { createAuthorise, standingRefusal } from './authorise.ts';
+export { pinUse, resetPinsUnder } from './key-uses.ts';
 export { hashPin, noWrongPins } from './pin.ts';
 export { newSecret, openSession, requireSession, revokeSessions, trustDevice } from './sessions.ts';
 export { codesPerAddress } from './settings.ts';
@@ -14,6 +16,7 @@ export { createUser, findUserByPhone, freezeAccount, getUser, holdUntil, nameKey
 export const identity: Feature = {
   name: 'identity',
   migrations,
+  keyUses,
   settings: Object.values(settings),
   routes(api, services) {
     authRoutes(api, services);

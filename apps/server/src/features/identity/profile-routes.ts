@@ -9,7 +9,7 @@ import { notify } from '../../platform/outbox.ts';
 import { notFound } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { hashPin } from './pin.ts';
-import { newSecret, requireSession, revokeSessions, trustDevice } from './sessions.ts';
+import { BIOMETRIC_PURPOSE, newSecret, requireSession, revokeSessions, trustDevice } from './sessions.ts';
 import { kycStates } from './tables.ts';
 import { freezeAccount, getUser, updateUser } from './users.ts';
 import { withPin } from './with-pin.ts';
@@ -115,7 +115,7 @@ export function profileRoutes(api: Api, services: Services): void {
     async ({ customer, body }) => {
       const secret = newSecret();
       await withPin(services, customer, body.pin, (trx) =>
-        setSecret(trx, customer.sessionId, keys.seal('biometric secret', Buffer.from(secret))),
+        setSecret(trx, customer.sessionId, keys.seal(BIOMETRIC_PURPOSE, Buffer.from(secret))),
       );
       return { secret };
     },

@@ -58,3 +58,18 @@ export function pinLocked(until: Date | null): Refusal {
       };
   return refuse(403, 'pin_locked', text, { until: until?.toISOString() ?? null });
 }
+
+export function pinWithdrawn(): Refusal {
+  const text = {
+    en: 'Your old PIN no longer works. Reset your PIN to go on.',
+    fa: 'رمز پیشین شما دیگر پذیرفته نمی‌شود. برای ادامه، رمز خود را بازیابی کنید.',
+  };
+  return refuse(403, 'pin_locked', text, { until: null });
+}
+
+export function pinWantedOnce(): Refusal {
+  return refuse(403, 'pin_required', {
+    en: 'For your safety, enter your PIN this once.',
+    fa: 'برای امنیت شما، این بار رمز خود را وارد کنید.',
+  });
+}

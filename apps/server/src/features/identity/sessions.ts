@@ -6,6 +6,7 @@ import { newId } from '../../platform/ids.ts';
 import { unauthenticated } from '../../platform/refusal.ts';
 import { pinRequired } from './refusals.ts';
 
+export const BIOMETRIC_PURPOSE = 'biometric secret';
 const IDLE_DAYS = 30;
 
 export function newSecret(): string {

@@ -3,7 +3,7 @@ import type { SignedInCustomer } from '../../platform/api/routes.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
-import { afterWrongPin, noWrongPins, pinLock, pinMatches } from './pin.ts';
+import { afterWrongPin, noWrongPins, pinLock, pinMatches, rehashPin } from './pin.ts';
 import { pinRequired } from './refusals.ts';
 import { requireSession } from './sessions.ts';
 import { getUser, updateUser } from './users.ts';
@@ -35,6 +35,7 @@ export async function withPin(
         ? { stranger_pin_failures: tries.pin_failures, stranger_pin_locked_until: tries.pin_locked_until }
         : tries,
     );
+    if (!wrong && !keys.isCurrent(user.pin_hash)) await updateUser(trx, user.id, rehashPin(keys, user.id, pin));
     // Returned rather than thrown, so that the count commits.
     return wrong?.refusal ?? change(trx, restricted);
   });

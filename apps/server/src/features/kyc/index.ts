@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { measureQueue } from '../measure-queue.ts';
 import { checkMobile } from './decide-review.ts';
+import { keyUses } from './key-uses.ts';
 import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
@@ -8,6 +9,7 @@ export const kyc: Feature = {
   name: 'kyc',
   migrations,
   routes,
+  keyUses,
   jobs: [checkMobile],
   queues: [
     {

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { Secret, TOTP } from 'otpauth';
 import { type Keyring, sameText } from '../../platform/keyring.ts';
 
-const TOTP_PURPOSE = 'totp secret';
+export const TOTP_PURPOSE = 'totp secret';
 /** OWASP's figures for Argon2id. They are stored with each hash, so they can be raised. */
 const COST = { memory: 19_456, passes: 2 };
 

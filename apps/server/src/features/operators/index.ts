@@ -3,6 +3,7 @@ import { measureQueue } from '../measure-queue.ts';
 import { approvalRoutes } from './approval-routes.ts';
 import { authRoutes } from './auth-routes.ts';
 import { applyApproval } from './decide-approval.ts';
+import { keyUses } from './key-uses.ts';
 import { invitation, roleChange, staffRoutes } from './staff-routes.ts';
 import { migrations } from './tables.ts';
 
@@ -20,6 +21,7 @@ export const operators: Feature = {
     staffRoutes(api, services);
     approvalRoutes(api, services);
   },
+  keyUses,
   approvals: [invitation, roleChange],
   jobs: [applyApproval],
   queues: [

@@ -5,5 +5,6 @@ import { migrations } from './tables.ts';
 
 export { proofSchema } from './routes.ts';
 export { findBrokenSeals } from './seal-postings.ts';
+export { reservesKeyOf } from './signing-key.ts';
 
 export const reserves: Feature = { name: 'reserves', migrations, routes, jobs: [publishStatement] };

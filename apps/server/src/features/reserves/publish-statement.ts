@@ -9,6 +9,7 @@ import type { Services } from '../feature.ts';
 import { barsInVault, readCover } from '../vault/index.ts';
 import { buildTree } from './build-tree.ts';
 import { NOTHING_SEALED, sealPostings } from './seal-postings.ts';
+import { signingSecret } from './signing-key.ts';
 
 /** Statements stay for good. What is needed to make a customer's proof is large, and stays this long. */
 const PROOF_DAYS = 7;
@@ -66,7 +67,7 @@ export const publishStatement: Job<Services> = {
         };
         await trx
           .insertInto('reserve_statements')
-          .values({ date, statement: signStatement(figures, keys.derive('reserves').export()) })
+          .values({ date, statement: signStatement(figures, signingSecret(keys, previous)) })
           .execute();
       });
     for (const table of ['reserve_leaves', 'reserve_nodes'] as const)
