@@ -16,6 +16,10 @@ const MAX_WAIT_MS = 10_000;
 const MAX_ATTEMPTS = 3;
 const RETRY_MS = 50;
 const BUSY_PAUSE_MS = 1;
+/** With two, one batch is decided while the database writes the other. */
+const MAX_BATCHES = 2;
+/** Fewer calls than this are not worth a second batch's statements, and wait for the first to end. */
+const WORTH_A_BATCH = 12;
 
 /** The only writer of balances. */
 export interface Runner {
@@ -30,13 +34,16 @@ interface Waiting extends PreparedCall {
   reject(error: unknown): void;
 }
 
-/**
- * Each command has a lane with one batch in the database at a time. Calls that arrive meanwhile form the next
- * batch, so batches grow with the load and need no timer.
- */
+interface Lane {
+  calls: Waiting[];
+  /** How many of its batches are under way. */
+  batches: number;
+}
+
+/** Each command has a lane. Calls that arrive during a batch form the next, so batches grow with the load and need no timer. */
 export async function createRunner(platform: Platform, authorise: Authorise): Promise<Runner> {
   const tools = { platform, authorise, bulk: await loadBulk(platform.db) };
-  const lanes = new Map<AnyCommand, Waiting[]>();
+  const lanes = new Map<AnyCommand, Lane>();
 
   async function attempt(command: AnyCommand, calls: Waiting[], tries = 1): Promise<unknown[]> {
     try {
@@ -58,18 +65,24 @@ export async function createRunner(platform: Platform, authorise: Authorise): Pr
     }
   }
 
-  async function drain(command: AnyCommand, lane: Waiting[]): Promise<void> {
+  function hasRoom({ batchSize = 1 }: AnyCommand, { calls }: Lane, others: number): boolean {
+    if (others === 0) return calls.length > 0;
+    return others < MAX_BATCHES && calls.length >= Math.min(batchSize, WORTH_A_BATCH);
+  }
+
+  async function drain(command: AnyCommand, lane: Lane): Promise<void> {
+    lane.batches++;
     // Lets the requests that have already reached the process join the first batch.
     await nextTurn();
-    while (lane.length > 0) {
+    while (hasRoom(command, lane, lane.batches - 1)) {
       const now = performance.now();
-      const taken = lane.splice(0, command.batchSize ?? 1);
+      const taken = lane.calls.splice(0, command.batchSize ?? 1);
       for (const call of taken) if (call.deadline < now) call.reject(unavailable());
       const calls = taken.filter(({ deadline }) => deadline >= now);
       if (calls.length === 0) continue;
 
       const outcomes = await attempt(command, calls);
-      lane.push(...calls.filter((_call, index) => outcomes[index] === BUSY));
+      lane.calls.push(...calls.filter((_call, index) => outcomes[index] === BUSY));
       // Answers go out a turn later, while the database is already at work on the next batch.
       setImmediate(() => {
         for (const [index, outcome] of outcomes.entries()) {
@@ -79,16 +92,16 @@ export async function createRunner(platform: Platform, authorise: Authorise): Pr
       });
       if (outcomes.every((outcome) => outcome === BUSY)) await sleep(BUSY_PAUSE_MS);
     }
-    lanes.delete(command);
+    if (--lane.batches === 0) lanes.delete(command);
   }
 
   function run(command: AnyCommand, input: unknown, caller: Caller): Promise<unknown> {
     return new Promise((resolve, reject) => {
-      const lane = lanes.get(command) ?? [];
-      if (lane.length >= MAX_WAITING) throw unavailable({ maxWaiting: MAX_WAITING });
+      const lane = lanes.get(command) ?? { calls: [], batches: 0 };
+      if (lane.calls.length >= MAX_WAITING) throw unavailable({ maxWaiting: MAX_WAITING });
       const customers = command.customers?.(input) ?? (caller.kind === 'customer' ? [caller.actorId] : []);
       const fingerprint = fingerprintOf(command.name, input);
-      lane.push({
+      lane.calls.push({
         input,
         caller,
         customers,
@@ -98,14 +111,13 @@ export async function createRunner(platform: Platform, authorise: Authorise): Pr
         resolve,
         reject,
       });
-      if (lanes.has(command)) return;
       lanes.set(command, lane);
-      void drain(command, lane);
+      if (hasRoom(command, lane, lane.batches)) void drain(command, lane);
     });
   }
 
   return {
     run: run as Runner['run'],
-    waiting: () => [...lanes.values()].reduce((count, lane) => count + lane.length, 0),
+    waiting: () => [...lanes.values()].reduce((count, lane) => count + lane.calls.length, 0),
   };
 }

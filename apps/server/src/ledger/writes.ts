@@ -1,24 +1,29 @@
 import type { Compilable, Insertable, Selectable, Updateable } from 'kysely';
-import type { Bulk, Row } from '../platform/database/bulk.ts';
+import type { Bulk, Columns } from '../platform/database/bulk.ts';
 import type { Statement } from '../platform/database/pipeline.ts';
 import type { Tables } from '../platform/database/tables.ts';
 import { type Notice, noticeRow } from '../platform/outbox.ts';
 
 type Table = keyof Tables;
 
-interface Group {
+type Row = Record<string, unknown>;
+
+interface Update {
   table: string;
-  keys: string[];
-  columns: string[];
-  rows: Row[];
+  key: Row;
+  values: Row;
 }
 
-/** Rows to write when the batch commits. However many there are, each table takes one statement. */
+interface Group extends Columns {
+  keyCount: number;
+}
+
+/** Rows to write when the batch commits. However many there are, they take a few statements. */
 export class Writes {
   readonly now: Date;
   readonly jobs: { name: string; subject?: string }[] = [];
   readonly #inserts: { table: string; row: Row }[] = [];
-  readonly #updates: { table: string; key: Row; values: Row }[] = [];
+  readonly #updates: Update[] = [];
   readonly #queries: Statement[] = [];
 
   constructor(now: Date) {
@@ -61,33 +66,40 @@ export class Writes {
   }
 
   statements(bulk: Bulk): Statement[] {
-    const inserts = new Map<string, Group>();
-    for (const { table, row } of this.#inserts) addToGroup(inserts, table, [], row, row);
+    const inserts: Group[] = [];
+    for (const { table, row } of this.#inserts) addToGroup(inserts, table, Object.keys(row), Object.values(row));
 
-    const merged = new Map<string, { table: string; key: Row; values: Row }>();
+    const merged = new Map<string, Update>();
     for (const update of this.#updates) {
-      const name = `${update.table} ${Object.values(update.key)}`;
+      const name = `${update.table} ${Object.values(update.key).join()}`;
       const earlier = merged.get(name);
       merged.set(name, earlier ? { ...update, values: { ...earlier.values, ...update.values } } : update);
     }
-    const updates = new Map<string, Group>();
-    for (const { table, key, values } of merged.values())
-      addToGroup(updates, table, Object.keys(key), values, { ...key, ...values });
+    const updates: Group[] = [];
+    for (const { table, key, values } of merged.values()) {
+      const keys = Object.keys(key);
+      const cells = Object.values(key).concat(Object.values(values));
+      addToGroup(updates, table, keys.concat(Object.keys(values)), cells, keys.length);
+    }
 
+    // Sorted, so that the same tables make the same prepared statement whichever call came first.
+    inserts.sort((a, b) => (a.table < b.table ? -1 : Number(a.table > b.table)));
     return [
-      ...[...inserts.values()]
-        .sort((a, b) => bulk.order(a.table) - bulk.order(b.table))
-        .map(({ table, columns, rows }) => bulk.insert(table, columns, rows)),
-      ...[...updates.values()].map(({ table, keys, columns, rows }) => bulk.update(table, keys, columns, rows)),
+      ...(inserts.length > 0 ? [bulk.insert(inserts)] : []),
+      ...updates.map((group) => bulk.update(group, group.keyCount)),
       ...this.#queries,
     ];
   }
 }
 
-function addToGroup(groups: Map<string, Group>, table: string, keys: string[], values: Row, row: Row): void {
-  const columns = Object.keys(values);
-  const name = `${table} ${keys} ${columns}`;
-  const group = groups.get(name);
-  if (group) group.rows.push(row);
-  else groups.set(name, { table, keys, columns, rows: [row] });
+function addToGroup(groups: Group[], table: string, names: string[], cells: unknown[], keyCount = 0): void {
+  const group = groups.find(
+    (known) =>
+      known.table === table &&
+      known.keyCount === keyCount &&
+      known.names.length === names.length &&
+      known.names.every((name, index) => name === names[index]),
+  );
+  if (group) for (let index = 0; index < cells.length; index++) group.values[index]?.push(cells[index]);
+  else groups.push({ table, names, keyCount, values: cells.map((cell) => [cell]) });
 }

@@ -34,7 +34,8 @@ export function openPostgres(url: string, log: Log): Driver {
   }
 
   const pool = openPool({ max: 10 }, readOptions);
-  const ledgerPool = openPool({ max: 6, pipeline: true, query_timeout: 25_000 }, ledgerOptions);
+  // Its connections stay open, since a new one must prepare every statement again.
+  const ledgerPool = openPool({ max: 6, idleTimeoutMillis: 0, pipeline: true, query_timeout: 25_000 }, ledgerOptions);
   const lockPool = openPool({ max: 12, connectionTimeoutMillis: 60_000 }, { lock_timeout: '60s' });
   let listener: pg.Client | undefined;
   let closed = false;
