@@ -25,6 +25,7 @@ export {
   loadNothing,
   type Moment,
 } from './command.ts';
+export { inParts } from './in-parts.ts';
 export { type EntryKind, entryNames, transactionNames } from './names.ts';
 export { belowMinimum, insufficientFunds, insufficientMetal, requestIdReused, vaultShort } from './refusals.ts';
 export { fromStored } from './requests.ts';

@@ -53,7 +53,9 @@ export async function closeDay(db: Db, day: Day): Promise<CloseLine[]> {
       'rial',
       1n,
       posted('paya', 'rial', 'withdrawal'),
-      sql`select amount_rial from withdrawals where state <> 'sentToPaya' and batch_id in (select id from paya_batches where ${within('id')})`,
+      // A batch that was opened just before midnight can debit rows just after it.
+      sql`select amount_rial from withdrawals where state <> 'sentToPaya' and sent_at >= ${start} and sent_at < ${end}
+        and batch_id in (select id from paya_batches where id >= ${firstIdAt(startOfDay(addDays(day, -1)))} and id < ${firstIdAt(end)})`,
     ),
     compare(
       { en: "Gold in and out, against the vault's record", fa: 'گردش طلا در برابر دفتر خزانه' },

@@ -16,6 +16,7 @@ import { approvalSchema, propose } from '../operators/index.ts';
 import { batchCcti, batchTable, messageIdOf } from './batch-files.ts';
 import { importResultsRoute } from './import-results.ts';
 import { canBecome, payaReturn, recordResults } from './record-results.ts';
+import { isSealed } from './tables.ts';
 
 export function payaRoutes(api: Api, services: Services): void {
   const { db, clock, runner } = services;
@@ -36,7 +37,8 @@ export function payaRoutes(api: Api, services: Services): void {
       }),
     },
     source: () => sql`select id, serial, cycle_at as "cycleAt", row_count as "rowCount", total_rial as "totalRial",
-      case when id not in (select batch_id from withdrawals where state = 'sentToPaya') then 'closed' when handed_at is null then 'built' else 'handed' end as state from paya_batches`,
+      case when id not in (select batch_id from withdrawals where state = 'sentToPaya') then 'closed' when handed_at is null then 'built' else 'handed' end as state
+      from paya_batches where ${isSealed}`,
   });
 
   listRoute(api, services, {
@@ -73,6 +75,7 @@ export function payaRoutes(api: Api, services: Services): void {
       const batch = await db
         .selectFrom('paya_batches')
         .selectAll()
+        .where(isSealed)
         .where('id', '=', params.id)
         .executeTakeFirstOrThrow(notFound);
       await audit(
@@ -103,6 +106,7 @@ export function payaRoutes(api: Api, services: Services): void {
           .updateTable('paya_batches')
           .set({ handed_at: now })
           .where('id', '=', params.id)
+          .where(isSealed)
           .where('handed_at', 'is', null)
           .returning('handed_at')
           .executeTakeFirstOrThrow(alreadyDecided),

@@ -1,15 +1,13 @@
 import { formatRial } from '@goldsilver/domain/format';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { type Caller, defineCommand, line, type Runner } from '../../ledger/index.ts';
+import { type Caller, defineCommand, inParts, line, type Runner } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
 import { idFor } from '../../platform/ids.ts';
 import type { Notice } from '../../platform/outbox.ts';
 import { alreadyDecided, Refusal } from '../../platform/refusal.ts';
 import { defineApproval } from '../feature.ts';
 import type { Withdrawal } from './tables.ts';
-
-const PART_ROWS = 500;
 
 const resultRow = z.object({ id: field.id, userId: field.id, note: z.string() });
 export type ResultRow = z.output<typeof resultRow>;
@@ -74,18 +72,17 @@ export const recordResults = defineCommand<{ result: Result; rows: ResultRow[] }
 
 /** A long file is recorded in parts, so that no commit keeps trades waiting. Running it again finishes what is left. */
 export async function recordInParts(runner: Runner, result: Result, rows: ResultRow[], caller: Caller): Promise<void> {
-  let anyRecorded = false;
-  for (let first = 0; first < rows.length; first += PART_ROWS) {
-    const part = rows.slice(first, first + PART_ROWS);
+  async function record(part: ResultRow[]): Promise<number> {
     const requestId = idFor(caller.requestId, ...part.map(({ id }) => id));
     try {
-      await runner.run(recordResults, { result, rows: part }, { ...caller, requestId });
-      anyRecorded = true;
+      return (await runner.run(recordResults, { result, rows: part }, { ...caller, requestId })).recorded;
     } catch (error) {
-      if (!(error instanceof Refusal) || error.code !== alreadyDecided().code) throw error;
+      if (error instanceof Refusal && error.code === alreadyDecided().code) return 0;
+      throw error;
     }
   }
-  if (!anyRecorded) throw alreadyDecided();
+  const recorded = await inParts(rows, ({ userId }) => userId, record);
+  if (!recorded.some(Boolean)) throw alreadyDecided();
 }
 
 export const payaReturn = defineApproval({

@@ -43,6 +43,9 @@ declare module '../../platform/database/tables.ts' {
   }
 }
 
+/** A batch is filled in many commits and then added up. Only then is it shown, and its file never changes. */
+export const isSealed = sql<boolean>`(row_count > 0)`;
+
 export const migrations: Migrations = {
   '0090_withdrawals': `
     create table paya_batches (

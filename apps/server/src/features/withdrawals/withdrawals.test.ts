@@ -130,3 +130,19 @@ test('simultaneous withdrawals stay within the wallet, and a long results file i
   expect((await operator.post('/operator/paya/import', form({ file }))).problems).toEqual([]);
   for (const { body } of queued) expect(await stateOf(trader, body)).toBe('settled');
 });
+
+test('a batch that a crash left half built is hidden, and then sealed with the rows that it debited', async () => {
+  const trader = await server.trader({ rial: '1000000' });
+  const { db, jobs } = server.services;
+  const { operator, file } = await sentBatch(trader, trader);
+  const newest = async () => (await operator.get('/operator/paya')).items[0];
+  const [batch, ccti] = [await newest(), await file('ccti')];
+  await jobs.whileIdle('withdrawals.buildBatches', async () => {
+    await db.updateTable('paya_batches').set({ row_count: 0, total_rial: 0n }).where('id', '=', batch.id).execute();
+    expect((await newest())?.id).not.toBe(batch.id);
+    expect((await operator.send('GET', `/operator/paya/${batch.id}/file?format=csv`)).status).toBe(404);
+  });
+  await server.passSeconds(30);
+  expect(await newest()).toMatchObject({ id: batch.id, rowCount: '2', totalRial: '1000000' });
+  expect(await file('ccti')).toEqual(ccti);
+});
