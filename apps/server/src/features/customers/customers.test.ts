@@ -58,3 +58,16 @@ test('an adjustment takes two operators, and is logged with before and after', a
     { before: '{"rial":"1000"}', after: expect.stringContaining('"rial":"600"') },
   ]);
 });
+
+test('a name that many share is paged and exported whole, newest first', async () => {
+  const operator = await server.operator();
+  await Promise.all(Array.from({ length: 30 }, () => server.trader()));
+  const everyone = (await operator.get('/operator/customers?limit=200')).items;
+  const named = everyone.filter(({ fullName }) => fullName?.includes('نمونه')).map(({ id }) => id);
+  const first = await operator.get('/operator/customers?q=نمون&limit=25');
+  const rest = await operator.get(`/operator/customers?q=نمون&limit=200&cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest.items].map(({ id }) => id)).toEqual(named);
+  expect((await operator.get('/operator/customers?q=نمون&format=csv')).trim().split('\n')).toHaveLength(
+    named.length + 1,
+  );
+});

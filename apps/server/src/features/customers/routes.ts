@@ -11,6 +11,7 @@ import type { Services } from '../feature.ts';
 import { freezeAccount, getUser, kycStates } from '../identity/index.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
 import { portfolioSchema, readPortfolio } from '../portfolio/index.ts';
+import { isOpen } from '../trading/index.ts';
 import { adjustmentRequest, balanceAdjustment } from './adjust-balance.ts';
 import { matchingCustomers } from './search.ts';
 
@@ -52,10 +53,10 @@ export function routes(api: Api, services: Services): void {
       createdAt: column.instant('Joined', 'عضویت'),
       customerId: column.hidden,
     },
-    source: (
+    source: async (
       q,
     ) => sql`select id, id as "customerId", full_name as "fullName", phone, national_id as "nationalId", kyc_state as "kycState", created_at as "createdAt"
-      from users where ${q ? sql`id = any(array(${matchingCustomers(q)}))` : true}`,
+      from users where ${q ? await matchingCustomers(db, q) : true}`,
   });
 
   api.get(
@@ -175,6 +176,6 @@ export function routes(api: Api, services: Services): void {
       customerId: column.hidden,
     },
     source: () =>
-      sql`select id, id as tracking, side, metal, milligrams - filled_milligrams as grams, coalesce(limit_price, stop_price) as price, created_at as "createdAt", user_id as "customerId" from orders where status in ('open', 'partial')`,
+      sql`select id, id as tracking, side, metal, milligrams - filled_milligrams as grams, coalesce(limit_price, stop_price) as price, created_at as "createdAt", user_id as "customerId" from orders where ${isOpen}`,
   });
 }

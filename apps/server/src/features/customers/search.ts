@@ -2,10 +2,11 @@ import { parsePhone } from '@goldsilver/domain/identifiers';
 import { trackedInstant } from '@goldsilver/domain/tracking';
 import { compact, searchKey } from '@goldsilver/domain/typing';
 import { type RawBuilder, sql } from 'kysely';
+import type { Db } from '../../platform/database/tables.ts';
 import { firstIdAt } from '../../platform/ids.ts';
 
-/** The most matches of a common name that are considered, so that no search reads the whole table. */
-const MAX_MATCHES = 1_000;
+/** A search is common when this many of the newest customers match it. */
+const COMMON = { matches: 20, among: 4_000 };
 const TRACKED_TABLES = ['transactions', 'orders', 'facilities'];
 
 /** Every id of that millisecond is read, and kept when the end of its counter agrees. */
@@ -21,16 +22,29 @@ function ownersOfTrackingNumber(digits: string, instant: Date): RawBuilder<unkno
   );
 }
 
-/** The ids of the customers whom `typed` names: by mobile number or its start, national ID, tracking number or name. */
-export function matchingCustomers(typed: string): RawBuilder<unknown> {
-  const digits = compact(typed).replace(/^(\+|w)/i, '');
-  const instant = trackedInstant(digits);
-  if (instant) return ownersOfTrackingNumber(digits, instant);
+function numberOrName(digits: string, typed: string): RawBuilder<unknown> {
   if (/^\d+$/.test(digits)) {
     const phone = parsePhone(digits);
     const start = phone.ok ? phone.value : digits.replace(/^9/, '09');
-    return sql`(select id from users where phone >= ${start} and phone < ${`${start}:`} order by phone limit ${MAX_MATCHES}) union select id from users where national_id = ${digits.padStart(10, '0')}`;
+    return sql`(phone >= ${start} and phone < ${`${start}:`} or national_id = ${digits.padStart(10, '0')})`;
   }
   const prefix = `'${searchKey(typed).replace(/['\\]/g, '$&$&') || '-'}':*`;
-  return sql`select id from users where array_to_tsvector(name_keys) @@ ${prefix}::tsquery limit ${MAX_MATCHES}`;
+  return sql`array_to_tsvector(name_keys) @@ ${prefix}::tsquery`;
+}
+
+/**
+ * A condition on `users` for those whom `typed` names: by mobile number or its start, national ID, tracking number or
+ * name. An index collects every match before the first is shown, so a common search reads from the newest customer
+ * until its page is full. PostgreSQL cannot estimate a name's start well enough to choose, so a sample does.
+ */
+export async function matchingCustomers(db: Db, typed: string): Promise<RawBuilder<unknown>> {
+  const digits = compact(typed).replace(/^(\+|w)/i, '');
+  const instant = trackedInstant(digits);
+  if (instant) return sql`id = any(array(${ownersOfTrackingNumber(digits, instant)}))`;
+  const matches = numberOrName(digits, typed);
+  const { rows } = await sql`select from (select * from users order by id desc limit ${COMMON.among}) newest
+    where ${matches} limit ${COMMON.matches}`.execute(db);
+  return rows.length === COMMON.matches
+    ? sql`case when ${matches} then true end`
+    : sql`id = any(array(select id from users where ${matches}))`;
 }

@@ -4,7 +4,7 @@ import { lockedAsset } from './fill-order.ts';
 import { type OrderView, orderView } from './order-view.ts';
 import { findOrder } from './read-orders.ts';
 import { orderNotOpen } from './refusals.ts';
-import type { Order, Trade } from './tables.ts';
+import { isResting, type Order, type Trade } from './tables.ts';
 
 /** The order is read under its customer's lock, as a fill reads it, so exactly one of the two wins. */
 export const cancelOrder = defineCommand<{ id: string }, { order: Order; trades: Trade[] } | undefined, OrderView>({
@@ -14,7 +14,7 @@ export const cancelOrder = defineCommand<{ id: string }, { order: Order; trades:
   decide({ id }, { userId, loaded, changes }) {
     if (!loaded) return notFound();
     const { order, trades } = loaded;
-    if (order.status !== 'open' && order.status !== 'partial') return orderNotOpen();
+    if (!isResting(order)) return orderNotOpen();
 
     const cancelled = { status: 'cancelled', locked: 0n } as const;
     changes.unlock(userId, lockedAsset(order), order.locked);

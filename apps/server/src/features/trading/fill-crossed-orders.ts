@@ -8,7 +8,7 @@ import type { Services } from '../feature.ts';
 import { loadMarket, type Market, tradablePrice } from '../prices/index.ts';
 import { fillNotice } from './fill-notice.ts';
 import { fillOrder } from './fill-order.ts';
-import { isOpen, type Order } from './tables.ts';
+import { isOpen, isResting, type Order } from './tables.ts';
 
 /** Large enough to fill quickly, and small enough that its customers' own orders barely wait. */
 const CHUNK = 500;
@@ -50,7 +50,7 @@ const fillOrders = defineCommand<Crossed, { market: Market; orders: Map<string, 
     let done = 0;
     for (const { id } of crossed) {
       const order = loaded.orders.get(id);
-      if (order?.status === 'open' || order?.status === 'partial') {
+      if (order && isResting(order)) {
         const price = fillPrice(loaded.market, order.metal, order.side, decision);
         const trade = price && isCrossed(order, price) && fillOrder(changes, order, price, changes.newId());
         if (!trade) break;

@@ -17,3 +17,4 @@ export const trading: Feature = {
   jobs: [fillCrossedOrders],
   settings: Object.values(settings),
 };
+export { isOpen } from './tables.ts';

@@ -15,7 +15,7 @@ import { type OrderView, orderView } from './order-view.ts';
 import { countOpenOrders } from './read-orders.ts';
 import { priceMoved, stopAboveMarket, tooManyOpenOrders } from './refusals.ts';
 import { commissionRate, maxOpenOrders, minimumOrder } from './settings.ts';
-import type { Order } from './tables.ts';
+import { isResting, type Order } from './tables.ts';
 
 /** What deciding orders needs, beyond balances. */
 export interface Desk {
@@ -74,7 +74,7 @@ function accept(
   changes.lock(order.user_id, lockedAsset(order), order.locked);
   const trade = price ? fillOrder(changes, order, price, order.id) : undefined;
   changes.insert('orders', order);
-  if (order.status !== 'filled') loaded.openOrders.set(order.user_id, (loaded.openOrders.get(order.user_id) ?? 0) + 1);
+  if (isResting(order)) loaded.openOrders.set(order.user_id, (loaded.openOrders.get(order.user_id) ?? 0) + 1);
   return orderView(order, trade ? [trade] : []);
 }
 

@@ -46,6 +46,10 @@ declare module '../../platform/database/tables.ts' {
 /** Spelt out rather than sent as parameters, so that a prepared plan can use the partial indexes. */
 export const isOpen = sql<boolean>`status in ('open', 'partial')`;
 
+export function isResting({ status }: Order): boolean {
+  return status === 'open' || status === 'partial';
+}
+
 export const migrations: Migrations = {
   '0040_trading': `
     create table orders (

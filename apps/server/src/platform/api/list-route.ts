@@ -40,7 +40,7 @@ export interface OperatorList {
   /** Choice and hidden columns can be filtered on by their key. */
   columns: Record<string, Column>;
   /** A select with an `id` and a value for each column. `search` is the `q` parameter. */
-  source(search: string | undefined): Expression<unknown>;
+  source(search: string | undefined): Expression<unknown> | Promise<Expression<unknown>>;
   /** False when ids are not made from the time, so that `from` and `to` mean nothing. */
   dated?: boolean;
   /** Rows that share an id are ordered and paged by this whole-number column too. */
@@ -84,7 +84,7 @@ export function listRoute(api: Api, { db, clock }: Platform, list: OperatorList)
     limit: number,
     language: Language,
   ): Promise<Page<Item>> {
-    const { rows } = await sql<Record<string, unknown>>`select * from (${list.source(filters.q)}) list
+    const { rows } = await sql<Record<string, unknown>>`select * from (${await list.source(filters.q)}) list
       where ${sql.join(conditions(list, filters, cursor), sql` and `)}
       order by id desc ${subKey ? sql`, ${sql.ref(subKey)} desc` : sql``} limit ${limit + 1}`.execute(db);
     const last = rows.length > limit ? rows[limit - 1] : undefined;
