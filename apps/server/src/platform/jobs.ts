@@ -89,7 +89,11 @@ export async function openJobs(database: Database, signals: Signals, log: Log): 
     const handler = handlers.get(name);
     if (!handler) throw new Error(`There is no job ${name}`);
     try {
-      await database.exclusively(lockName(name, subject), () => handler(subject));
+      await database.exclusively(lockName(name, subject), async () => {
+        const start = performance.now();
+        await handler(subject);
+        log.info({ job: name, ms: Math.round(performance.now() - start) });
+      });
     } catch (error) {
       log.error({ err: error, job: name, subject }, 'job failed');
       throw error;
