@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
 export const MAIN = path.resolve(import.meta.dirname, '../src/cli/main.ts');
 
@@ -13,6 +14,8 @@ export interface ServerProcess {
   pid: number;
   /** What it printed before it was ready. */
   banner: string[];
+  /** Its log from then on, which is dropped while nothing listens. */
+  log: Readable;
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
@@ -37,7 +40,7 @@ export async function spawnServer(
       child.kill(signal);
       return (await exited)[0];
     }
-    return { url, pid: child.pid, banner, stop };
+    return { url, pid: child.pid, banner, log: child.stdout, stop };
   }
   await exited;
   throw new Error(`The server did not start:\n${banner.join('\n')}`);
