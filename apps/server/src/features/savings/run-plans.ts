@@ -82,7 +82,8 @@ export const runPlans: Job<Services> = {
         .where('state', '=', 'active')
         .where('next_on', '<=', tehranDay(now))
         .where('metal', '=', metal)
-        .where('frozen_at', 'is', null);
+        .where('frozen_at', 'is', null)
+        .orderBy('savings_plans.id');
       for (const plan of await due.execute()) await runner.run(runPlan, plan, systemCaller()).catch(ignoreRefusal);
     }
   },
