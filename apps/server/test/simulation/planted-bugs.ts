@@ -23,6 +23,15 @@ export const plantedBugs: Record<string, [string, string, string]> = {
     "side === 'buy' ? figures.totalRial : milligrams)",
   ],
   'crossed sells never fill': ['fill-crossed-orders.ts', "crosses: '<='", "crosses: '='"],
+  'default begins a day early': ['facility/collect.ts', 'daysLate > settings', 'daysLate >= settings'],
+  'a cancelled store order is not restocked': ['store/move-order.ts', '?? 0) + qty', '?? 0)'],
+  'a plan buys twice in a period': ['run-plans.ts', 'dayAfter(plan, tehranDay(now))', 'dayAfter(plan, plan.next_on)'],
+  'a delivery debits what was not packed': [
+    'move-delivery.ts',
+    "move.state === 'shipped' ? move.grams : delivery.milligrams",
+    'delivery.milligrams',
+  ],
+  'a repeated request is carried out again': ['decide-call.ts', 'requests.get(keyOf(caller))', 'undefined'],
 };
 
 /** Changes the source as the test runner loads it, and never on disk. */
@@ -31,6 +40,10 @@ export function plantBug(name: string): Plugin {
   return {
     name: 'planted-bug',
     enforce: 'pre',
-    transform: (code, id) => (id.endsWith(file) ? code.replace(right, wrong) : undefined),
+    transform(code, id) {
+      if (!id.endsWith(file)) return undefined;
+      if (!code.includes(right)) throw new Error(`${file} no longer has the line for "${name}"`);
+      return code.replace(right, wrong);
+    },
   };
 }
