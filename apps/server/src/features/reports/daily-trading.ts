@@ -27,12 +27,16 @@ export const rollUpTrading: Job<Services> = {
   name: 'reports.rollUpTrading',
   everySeconds: 60,
   async run({ db, clock }) {
-    const [from, until] = [await countedUntil(db), new Date(clock.now().getTime() - LONGEST_COMMIT_MS)];
-    await sql`insert into daily_trading select *, ${until} from (${tradesByDay(from, until)}) fresh
+    await db.transaction().execute(async (trx) => {
+      // Two runs that read the same starting point would add the same trades twice.
+      await sql`lock table daily_trading in exclusive mode`.execute(trx);
+      const [from, until] = [await countedUntil(trx), new Date(clock.now().getTime() - LONGEST_COMMIT_MS)];
+      await sql`insert into daily_trading select *, ${until} from (${tradesByDay(from, until)}) fresh
       on conflict (day) do update set volume_rial = daily_trading.volume_rial + excluded.volume_rial,
         commission_rial = daily_trading.commission_rial + excluded.commission_rial, counted_until = excluded.counted_until`.execute(
-      db,
-    );
+        trx,
+      );
+    });
   },
 };
 

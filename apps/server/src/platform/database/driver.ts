@@ -8,7 +8,7 @@ export interface Driver {
   ledgerPool: pg.Pool;
   /** Hears `channel` until closed. `onMissed` is called after a gap in which notifications may have been lost. */
   listen(channel: string, onPayload: (payload: string) => void, onMissed: () => void): Promise<void>;
-  /** Runs `work` while no other process runs work of that name. */
+  /** Runs `work` while no other process runs work of that name. A holder that freezes or is cut off loses the lock. */
   withLock<T>(name: string, work: () => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }

@@ -1,12 +1,23 @@
+import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Log } from '../log.ts';
 import { columnParsers } from './column-parsers.ts';
 import type { Driver } from './driver.ts';
+import { watchLink } from './watch-link.ts';
 
 const RECONNECT_MS = 500;
 
-const readOptions = { statement_timeout: '120s', jit: 'off' };
+const generalOptions = {
+  jit: 'off',
+  // Transactions outside the runner lock wallets and prices too, and a frozen process must not keep them.
+  idle_in_transaction_session_timeout: '15s',
+  lock_timeout: '20s',
+  statement_timeout: '120s',
+};
+
+// A lock is a lease, which its holder's pings renew. A frozen holder would otherwise stop that job on every server.
+const lockOptions = { lock_timeout: '60s', idle_session_timeout: '15s' };
 
 const ledgerOptions = {
   // A batch's statements are prepared once, perhaps while tables are tiny. These keep that plan on the indexes.
@@ -23,8 +34,26 @@ const ledgerOptions = {
 };
 
 export function openPostgres(url: string, log: Log): Driver {
-  const connection = { connectionString: url, connectionTimeoutMillis: 5_000, keepAlive: true, types: columnParsers() };
+  const sockets = new Set<Socket>();
+  const connection = {
+    connectionString: url,
+    connectionTimeoutMillis: 5_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    types: columnParsers(),
+    stream(): Socket {
+      const socket: Socket = new Socket().once('close', () => sockets.delete(socket));
+      sockets.add(socket);
+      return socket;
+    },
+  };
   const onLost = (error: Error): void => log.warn({ err: error }, 'database connection lost');
+
+  /** Work in flight fails as a lost connection, and new connections find whichever machine now has the address. */
+  function dropConnections(): void {
+    log.warn({ connections: sockets.size }, 'database went silent');
+    for (const socket of sockets) socket.destroy();
+  }
 
   function openPool(config: pg.PoolConfig, settings: Record<string, string>): pg.Pool {
     const options = Object.entries(settings).map(([name, value]) => `-c ${name}=${value}`);
@@ -33,17 +62,21 @@ export function openPostgres(url: string, log: Log): Driver {
       .on('error', () => undefined); // already logged by the client's own listener
   }
 
-  const pool = openPool({ max: 10 }, readOptions);
+  const pool = openPool({ max: 10 }, generalOptions);
   // Its connections stay open, since a new one must prepare every statement again.
   const ledgerPool = openPool({ max: 6, idleTimeoutMillis: 0, pipeline: true, query_timeout: 25_000 }, ledgerOptions);
-  const lockPool = openPool({ max: 12, connectionTimeoutMillis: 60_000 }, { lock_timeout: '60s' });
+  const lockPool = openPool({ max: 12, connectionTimeoutMillis: 60_000 }, lockOptions);
   let listener: pg.Client | undefined;
   let closed = false;
 
   const listen: Driver['listen'] = async (channel, onPayload, onMissed) => {
     const client = new pg.Client(connection).on('error', onLost);
     await client.connect();
-    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    client.once('end', watchLink(client, dropConnections));
+    await client.query(`listen ${client.escapeIdentifier(channel)}`).catch(async (error) => {
+      await client.end();
+      throw error;
+    });
     if (closed) return client.end();
     listener = client.on('notification', ({ payload }) => onPayload(payload ?? ''));
     client.once('end', async () => {
@@ -61,17 +94,22 @@ export function openPostgres(url: string, log: Log): Driver {
 
   const withLock: Driver['withLock'] = async (name, work) => {
     const client = await lockPool.connect();
+    let stopRenewing: (() => void) | undefined;
     try {
       await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [name]);
+      stopRenewing = watchLink(client, () => client.connection.stream.destroy());
       return await work();
     } finally {
+      stopRenewing?.();
       await client.query('select pg_advisory_unlock_all()').then(() => client.release(), client.release);
     }
   };
 
   async function close(): Promise<void> {
     closed = true;
-    await Promise.all([listener?.end(), pool.end(), ledgerPool.end(), lockPool.end()]);
+    // The listener goes last, since its pings are what ends a wait on a silent database.
+    await Promise.all([pool.end(), ledgerPool.end(), lockPool.end()]);
+    await listener?.end();
   }
 
   return { embedded: false, pool, ledgerPool, listen, withLock, close };
