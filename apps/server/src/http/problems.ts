@@ -1,7 +1,7 @@
 import type { Text } from '@goldsilver/domain/format';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { languageOf } from '../platform/api/routes.ts';
-import { isPassingFailure, isUnstorableValue } from '../platform/database/errors.ts';
+import { isPassingFailure, isStorageFull, isUnstorableValue } from '../platform/database/errors.ts';
 import { invalidRequest, Refusal, refuse, tooLarge, unavailable } from '../platform/refusal.ts';
 
 export const MAX_JSON_BYTES = 64 * 1_024;
@@ -23,6 +23,12 @@ function toRefusal(error: FastifyError): Refusal | undefined {
     return invalidRequest('body', {
       en: 'A value in the request cannot be stored.',
       fa: 'یکی از مقدارهای درخواست ذخیره‌شدنی نیست.',
+    });
+  }
+  if (isStorageFull(error)) {
+    return refuse(503, 'storage_full', {
+      en: 'The server has no room for files just now, so nothing was saved. Try again later.',
+      fa: 'فضای ذخیرهٔ فایل در سامانه پر شده است و چیزی ثبت نشد. کمی بعد دوباره تلاش کنید.',
     });
   }
   return isPassingFailure(error) ? unavailable() : undefined;

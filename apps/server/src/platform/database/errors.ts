@@ -14,6 +14,11 @@ export function isPassingFailure(error: unknown): boolean {
   return LOST_CONNECTION.test((error as NodeJS.ErrnoException).code ?? '') || DRIVER_MESSAGE.test(error.message);
 }
 
+/** Whether the file store has no room left. */
+export function isStorageFull(error: unknown): boolean {
+  return error instanceof Error && /^(ENOSPC|EDQUOT)$/.test((error as NodeJS.ErrnoException).code ?? '');
+}
+
 /** Whether PostgreSQL could not hold a value, such as text with a NUL or a number out of range. */
 export function isUnstorableValue(error: unknown): boolean {
   return error instanceof pg.DatabaseError && (error.code?.startsWith('22') ?? false);

@@ -11,17 +11,28 @@ export interface Bucket {
   secretAccessKey: string;
 }
 
+/** With the code that a disk would give, so that callers tell a full store or an outage from a bug in one way. */
+function failure(message: string, code: string | undefined): Error {
+  return Object.assign(new Error(message), { code });
+}
+
 export function s3Files({ url, ...credentials }: Bucket): FileStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
   async function send(method: string, path: string, bytes?: Buffer): Promise<Buffer> {
-    const response = await client.fetch(`${url.replace(/\/$/, '')}/${path}`, {
-      method,
-      body: bytes && new Uint8Array(bytes),
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    const answer = Buffer.from(await response.arrayBuffer());
-    if (!response.ok) throw new Error(`The file store answered ${response.status} to a ${method}`);
-    return answer;
+    const unreachable = ({ message }: Error): never => {
+      throw failure(`The file store did not answer a ${method}: ${message}`, 'EIO');
+    };
+    const response = await client
+      .fetch(`${url.replace(/\/$/, '')}/${path}`, {
+        method,
+        body: bytes && new Uint8Array(bytes),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      })
+      .catch(unreachable);
+    const answer = Buffer.from(await response.arrayBuffer().catch(unreachable));
+    if (response.ok) return answer;
+    const code = response.status === 507 ? 'ENOSPC' : response.status >= 500 ? 'EIO' : undefined;
+    throw failure(`The file store answered ${response.status} to a ${method}`, code);
   }
 
   return {
