@@ -27,13 +27,23 @@ export async function freePort(): Promise<number> {
 
 export interface Cluster {
   url: string;
-  /** Stops without a checkpoint, as a crash would, and starts again. */
-  crashAndRestart(): void;
+  /** Stops without a checkpoint, as a crash would. */
+  crash(): void;
+  start(): void;
+  /** Makes a standby the primary. */
+  promote(): void;
   stop(): void;
 }
 
-/** A throw-away cluster on loopback. PostgreSQL refuses to run as root, so root runs it as `postgres`. */
-export async function startCluster(programs: string, settings: Record<string, string>): Promise<Cluster> {
+/**
+ * A throw-away cluster on loopback, which follows `primary` as its standby when that is given.
+ * PostgreSQL refuses to run as root, so root runs it as `postgres`.
+ */
+export async function startCluster(
+  programs: string,
+  settings: Record<string, string>,
+  primary?: Cluster,
+): Promise<Cluster> {
   const folder = mkdtempSync(path.join(tmpdir(), 'goldsilver-postgres-'));
   const idOf = (flag: string): number => Number(spawnSync('id', [flag, 'postgres']).stdout);
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
@@ -45,27 +55,34 @@ export async function startCluster(programs: string, settings: Record<string, st
   const all = { port, listen_addresses: '127.0.0.1', unix_socket_directories: "''", max_connections: 400, ...settings };
   const options = Object.entries(all).map(([name, value]) => `-c ${name}=${value}`);
   const start = (): void => run('pg_ctl', '-w', '-l', path.join(folder, 'log'), '-o', options.join(' '), 'start');
-  const halt = (): void => run('pg_ctl', '-w', '-m', 'immediate', 'stop');
-  run('initdb', '-U', 'app', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  const crash = (): void => run('pg_ctl', '-w', '-m', 'immediate', 'stop');
+  if (primary) run('pg_basebackup', '--dbname', primary.url, '--write-recovery-conf', '--checkpoint=fast', '--no-sync');
+  else run('initdb', '-U', 'app', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   start();
   return {
     url: `postgres://app@127.0.0.1:${port}/postgres`,
-    crashAndRestart(): void {
-      halt();
-      start();
-    },
+    crash,
+    start,
+    promote: () => run('pg_ctl', '-w', 'promote'),
     stop(): void {
-      halt();
+      if (existsSync(path.join(folder, 'postmaster.pid'))) crash();
       rmSync(folder, { recursive: true, force: true });
     },
   };
 }
 
+/** A connection of its own, as an administrator would open. */
+export async function connect(url: string): Promise<pg.Client> {
+  // Drills stop the database under it.
+  const client = new pg.Client(url).on('error', () => undefined);
+  await client.connect();
+  return client;
+}
+
 /** Makes a database on the server at `url`, and returns its address. */
 export async function createDatabase(url: string, template = 'template0'): Promise<string> {
   const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(url);
-  await client.connect();
+  const client = await connect(url);
   await client.query(`create database ${name} template ${template}`).finally(() => client.end());
   return new URL(`/${name}`, url).href;
 }

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcessByStdio, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -20,7 +20,7 @@ export interface ServerProcess {
 }
 
 /** A sandbox in a process of its own, as a user starts it. */
-export async function spawnServer(
+export function spawnServer(
   env: Record<string, string | undefined>,
   program: string[] = [MAIN],
 ): Promise<ServerProcess> {
@@ -28,6 +28,10 @@ export async function spawnServer(
     env: { ...process.env, PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+  return untilReady(child);
+}
+
+export async function untilReady(child: ChildProcessByStdio<null, Readable, Readable>): Promise<ServerProcess> {
   const exited = once(child, 'exit');
   const banner: string[] = [];
   child.stderr.on('data', (chunk) => banner.push(String(chunk)));
