@@ -9,7 +9,8 @@ const DRIVER_MESSAGE =
 
 /** Whether the same work may well succeed if it is tried again. */
 export function isPassingFailure(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return PASSING_STATE.test(error.code ?? '');
+  // FATAL is a connection that was refused or ended, whatever the reason.
+  if (error instanceof pg.DatabaseError) return error.severity === 'FATAL' || PASSING_STATE.test(error.code ?? '');
   if (!(error instanceof Error)) return false;
   return LOST_CONNECTION.test((error as NodeJS.ErrnoException).code ?? '') || DRIVER_MESSAGE.test(error.message);
 }

@@ -30,6 +30,13 @@ function prepare({ sql, parameters }: Statement): pg.QueryConfig {
 function createPipeline(client: pg.PoolClient): Pipeline {
   const { stream } = client.connection;
   let corked = false;
+  let failure: unknown;
+
+  /** The statements behind a failed one say only "transaction is aborted", which must not hide the cause. */
+  function fail(error: unknown): never {
+    failure ??= error;
+    throw failure;
+  }
 
   /** Statements sent in one turn of the event loop leave in one packet. */
   function send(query: pg.QueryConfig): Promise<pg.QueryResult> {
@@ -41,7 +48,7 @@ function createPipeline(client: pg.PoolClient): Pipeline {
         stream.uncork();
       });
     }
-    return client.query(query);
+    return client.query(query).catch(fail);
   }
 
   const borrowed = {
