@@ -1,14 +1,30 @@
 import path from 'node:path';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import type pg from 'pg';
 import type { Log } from '../log.ts';
+import { unavailable } from '../refusal.ts';
 import type { Driver } from './driver.ts';
 import { openPostgres } from './open-postgres.ts';
 import type { Db } from './tables.ts';
+
+/** Queries that may wait for a connection. Past it the refusal is immediate, which bounds memory. */
+const MAX_WAITING = 5_000;
 
 export interface Database extends Driver {
   db: Db;
   /** Runs `work` when no other work of that name is running, in this process or any other. */
   exclusively<T>(name: string, work: () => Promise<T>): Promise<T>;
+}
+
+function withBoundedQueue(pool: pg.Pool): PostgresPool {
+  return {
+    options: pool.options,
+    end: () => pool.end(),
+    async connect() {
+      if (pool.waitingCount >= MAX_WAITING) throw unavailable({ maxWaiting: MAX_WAITING });
+      return pool.connect();
+    },
+  };
 }
 
 export async function openDatabase(config: { databaseUrl?: string; dataDir: string }, log: Log): Promise<Database> {
@@ -28,5 +44,9 @@ export async function openDatabase(config: { databaseUrl?: string; dataDir: stri
     }
   }
 
-  return { ...driver, exclusively, db: new Kysely({ dialect: new PostgresDialect({ pool: driver.pool }) }) };
+  return {
+    ...driver,
+    exclusively,
+    db: new Kysely({ dialect: new PostgresDialect({ pool: withBoundedQueue(driver.pool) }) }),
+  };
 }
