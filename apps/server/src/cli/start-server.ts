@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Feature, Services } from '../features/feature.ts';
 import { createAuthorise } from '../features/identity/index.ts';
 import { createHttp } from '../http/create-http.ts';
+import { drain } from '../http/drain.ts';
 import { serveWebBuilds } from '../http/web-builds.ts';
 import { createRunner, ledgerMigrations } from '../ledger/index.ts';
 import type { Migrations } from '../platform/database/tables.ts';
@@ -61,7 +62,7 @@ export async function startServer({
     const { address, port } = http.server.address() as AddressInfo;
     const host = address === '0.0.0.0' || address === '::' ? '127.0.0.1' : parts.config.host;
     async function stop(): Promise<void> {
-      await http.close();
+      await drain(http);
       await closePlatform(platform);
     }
     return { services, http, url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`, stop };
