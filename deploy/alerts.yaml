@@ -5,6 +5,12 @@ groups:
       - alert: ServerDown
         expr: up{job="goldsilver"} == 0
         for: 1m
+      - alert: DatabaseAway
+        expr: goldsilver_database_up == 0
+        for: 1m
+      - alert: RequestsFailing
+        expr: sum by (route) (rate(goldsilver_request_seconds_count{status=~"5.."}[5m])) > 0
+        for: 10m
       - alert: StalePrice
         expr: max(goldsilver_alert{name="stale_price"}) == 1
         for: 1m

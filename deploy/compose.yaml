@@ -17,18 +17,22 @@ services:
     restart: always
     env_file: .env
     environment:
-      DATABASE_URL: postgres://goldsilver:${POSTGRES_PASSWORD}@database/goldsilver
+      DATABASE_URL: postgres://goldsilver@database/goldsilver
+      # Apart from the address, where a / or # in it would have to be escaped.
+      PGPASSWORD: ${POSTGRES_PASSWORD}
       PUBLIC_URL: https://${DOMAIN:?}
       # Only the proxy can reach the server, from the private network of this file.
       TRUSTED_PROXIES: uniquelocal
-    volumes: ["files:/data"]
+    volumes: ["files:/data", "backups:/backups"]
     stop_grace_period: 45s
     depends_on:
       database: { condition: service_healthy }
   proxy:
     image: caddy:2
     restart: always
-    command: caddy reverse-proxy --from ${DOMAIN} --to server:4000
+    environment:
+      DOMAIN: ${DOMAIN}
+      SERVERS: server:4000
     ports: ["80:80", "443:443"]
-    volumes: ["certificates:/data"]
-volumes: { database: {}, files: {}, certificates: {} }
+    volumes: ["./Caddyfile:/etc/caddy/Caddyfile:ro", "certificates:/data"]
+volumes: { database: {}, files: {}, backups: {}, certificates: {} }
