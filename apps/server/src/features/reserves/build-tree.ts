@@ -10,7 +10,8 @@ import { undeliveredMetal } from '../store/index.ts';
 export const RUN = 1_024;
 const NODE_BYTES = 40;
 const SALT_BYTES = 16;
-const PAGE_ROWS = 2_000;
+/** Requests wait while a page is hashed. */
+const PAGE_ROWS = 250;
 
 export const sha256: Sha256 = (text) => hash('sha256', text);
 
@@ -26,14 +27,16 @@ export function readNodes(bytes: Buffer): SumNode[] {
   }));
 }
 
-function shuffledPositions(count: number): Uint32Array {
-  const positions = new Uint32Array(count);
-  for (let index = 0; index < count; index++) {
-    const other = randomInt(index + 1);
-    positions[index] = positions[other] ?? 0;
-    positions[other] = index;
-  }
-  return positions;
+/** Deals the numbers below `count` in a random order, one at a call. */
+function shuffled(count: number): () => number {
+  const left = new Uint32Array(count).map((_zero, index) => index);
+  let size = count;
+  return () => {
+    const drawn = randomInt(size--);
+    const position = left[drawn] ?? 0;
+    left[drawn] = left[size] ?? 0;
+    return position;
+  };
 }
 
 /**
@@ -46,11 +49,11 @@ export async function buildTree(trx: Db, date: Day, metal: Metal): Promise<SumNo
     where metal = ${metal} and milligrams > 0 group by user_id`;
   const [{ count = 0 } = {}] = (await sql<{ count: number }>`select count(*)::int from (${owed}) owed`.execute(trx))
     .rows;
-  const positions = shuffledPositions(2 * count);
+  const dealPosition = shuffled(2 * count);
   const leaves = Buffer.alloc(2 * count * NODE_BYTES);
 
   await sql`declare owed cursor for ${owed} order by user_id`.execute(trx);
-  for (let next = 0; next < positions.length; ) {
+  for (let done = 0; done < count; done += PAGE_ROWS) {
     const { rows } = await sql<{ user_id: string; milligrams: bigint }>`fetch ${sql.lit(PAGE_ROWS)} from owed`.execute(
       trx,
     );
@@ -62,7 +65,7 @@ export async function buildTree(trx: Db, date: Day, metal: Metal): Promise<SumNo
       })
       .map((part, index) => ({
         ...part,
-        position: positions[next++] ?? 0,
+        position: dealPosition(),
         salt: salts.toString('hex', index * SALT_BYTES, (index + 1) * SALT_BYTES),
       }));
     for (const { position, ...leaf } of parts) writeNode(leaves, position, leafNode({ ...leaf, date, metal }, sha256));
@@ -74,7 +77,7 @@ export async function buildTree(trx: Db, date: Day, metal: Metal): Promise<SumNo
   }
   await sql`close owed`.execute(trx);
 
-  const runCount = Math.ceil(positions.length / RUN);
+  const runCount = Math.ceil((2 * count) / RUN);
   const roots = Buffer.alloc(runCount * NODE_BYTES);
   for (let run = 0; run < runCount; run++) {
     const nodes = leaves.subarray(run * RUN * NODE_BYTES, (run + 1) * RUN * NODE_BYTES);
