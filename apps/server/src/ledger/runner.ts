@@ -16,9 +16,9 @@ const MAX_WAIT_MS = 10_000;
 const MAX_ATTEMPTS = 3;
 const RETRY_MS = 50;
 const BUSY_PAUSE_MS = 1;
-/** With two, one batch is decided while the database writes the other. */
-const MAX_BATCHES = 2;
-/** Fewer calls than this are not worth a second batch's statements, and wait for the first to end. */
+/** Of one command at once: one is decided while the database writes the others. */
+const MAX_BATCHES = 3;
+/** Fewer calls than this are not worth another batch's statements, and wait for one to end. */
 const WORTH_A_BATCH = 12;
 
 /** The only writer of balances. */
