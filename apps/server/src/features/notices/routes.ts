@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { done, field, wire } from '../../platform/api/fields.ts';
-import { mapPage, pageOf, pageQuery, readPage } from '../../platform/api/page.ts';
+import { mapPage, pageOf, pageQuery, readOwnPage } from '../../platform/api/page.ts';
 import { type Api, languageOf, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
 
@@ -24,10 +24,7 @@ export function routes(api: Api, { db, clock }: Services): void {
     route('customer', 'The inbox', { querystring: pageQuery, response: { 200: pageOf(noticeSchema) } }),
     async (request) => {
       const language = languageOf(request);
-      const page = await readPage(
-        db.selectFrom('notices').selectAll().where('user_id', '=', request.customer.id),
-        request.query,
-      );
+      const page = await readOwnPage(db.selectFrom('notices').selectAll(), request.customer.id, request.query);
       return mapPage(page, (notice) => ({
         ...notice,
         title: notice.title[language],

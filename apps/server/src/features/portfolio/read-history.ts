@@ -3,7 +3,7 @@ import { toGrams, toPercent } from '@goldsilver/domain/money';
 import { z } from 'zod';
 import { type TransactionRow, transactionStatuses, transactionTypes } from '../../ledger/index.ts';
 import { field, wire } from '../../platform/api/fields.ts';
-import { mapPage, type Page, pageQuery, readPage } from '../../platform/api/page.ts';
+import { mapPage, type Page, pageQuery, readOwnPage } from '../../platform/api/page.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { firstIdAt } from '../../platform/ids.ts';
 import { notFound } from '../../platform/refusal.ts';
@@ -60,12 +60,12 @@ export async function listTransactions(
   request: z.output<typeof historyQuery> & { cardId?: string },
 ): Promise<Page<TransactionView>> {
   const { type, from, to, cardId } = request;
-  let query = db.selectFrom('transactions').selectAll().where('user_id', '=', userId);
+  let query = db.selectFrom('transactions').selectAll();
   if (type) query = query.where('type', '=', type);
   if (cardId) query = query.where('card_id', '=', cardId);
   if (from) query = query.where('id', '>=', firstIdAt(startOfDay(from)));
   if (to) query = query.where('id', '<', firstIdAt(startOfDay(addDays(to, 1))));
-  const [page, market] = await Promise.all([readPage(query, request), loadMarket(db)]);
+  const [page, market] = await Promise.all([readOwnPage(query, userId, request), loadMarket(db)]);
   return mapPage(page, (row) => transactionView(row, market));
 }
 

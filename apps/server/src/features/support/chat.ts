@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { field, wire } from '../../platform/api/fields.ts';
-import { mapPage, type Page, type PageRequest, readPage } from '../../platform/api/page.ts';
+import { mapPage, type Page, type PageRequest, readOwnPage } from '../../platform/api/page.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import { notify } from '../../platform/outbox.ts';
@@ -26,10 +26,7 @@ export async function readChat(
 ): Promise<Page<MessageView>> {
   const unread = `unread_by_${reader}` as const;
   await db.updateTable('conversations').set(unread, 0).where('user_id', '=', userId).where(unread, '>', 0).execute();
-  return mapPage(
-    await readPage(db.selectFrom('chat_messages').selectAll().where('user_id', '=', userId), request),
-    messageView,
-  );
+  return mapPage(await readOwnPage(db.selectFrom('chat_messages').selectAll(), userId, request), messageView);
 }
 
 /** `trx` must be a transaction. A run of replies gives one notice. */

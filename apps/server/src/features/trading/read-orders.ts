@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type Page, type PageRequest, readPage } from '../../platform/api/page.ts';
+import { type Page, type PageRequest, readOwnPage } from '../../platform/api/page.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { type OrderView, orderView } from './order-view.ts';
 import { isOpen, type Order, type Trade } from './tables.ts';
@@ -40,10 +40,9 @@ export async function listOrders(
   const query = db
     .selectFrom('orders')
     .selectAll()
-    .where('user_id', '=', userId)
     .$if(request.state === 'open', (orders) => orders.where(isOpen))
     .$if(request.state === 'past', (orders) => orders.where(({ not }) => not(isOpen)));
-  const { items, nextCursor } = await readPage(query, request);
+  const { items, nextCursor } = await readOwnPage(query, userId, request);
   const trades = Map.groupBy(
     await readTrades(
       db,

@@ -9,10 +9,11 @@ import { sendTable, tableFormats } from '../spreadsheets/export-table.ts';
 import type { Cell } from '../spreadsheets/write-xlsx.ts';
 import { field, wire } from './fields.ts';
 import { type Column, columnKinds, fileCell, wireValue } from './list-columns.ts';
-import { type Page, pageQuery } from './page.ts';
+import { type Page, pageQuery, pinned } from './page.ts';
 import { type Api, languageOf, type Role, route } from './routes.ts';
 
 const EXPORT_PAGE_ROWS = 2_000;
+const OWNER = 'customerId';
 
 type Item = Record<string, string | null>;
 type Filters = Record<string, string | undefined>;
@@ -49,7 +50,9 @@ export interface OperatorList {
 
 function conditions(list: OperatorList, filters: Filters, cursor: string | undefined): RawBuilder<unknown>[] {
   const found = Object.keys(list.columns).flatMap((key) =>
-    filters[key] === undefined ? [] : [sql`${sql.ref(key)} = ${filters[key]}`],
+    filters[key] === undefined
+      ? []
+      : [key === OWNER ? pinned(key, filters[key]) : sql`${sql.ref(key)} = ${filters[key]}`],
   );
   if (filters.from) found.push(sql`id >= ${firstIdAt(startOfDay(filters.from))}`);
   if (filters.to) found.push(sql`id < ${firstIdAt(startOfDay(addDays(filters.to, 1)))}`);
@@ -84,9 +87,10 @@ export function listRoute(api: Api, { db, clock }: Platform, list: OperatorList)
     limit: number,
     language: Language,
   ): Promise<Page<Item>> {
+    const order = [...(filters[OWNER] ? [OWNER] : []), 'id', ...(subKey ? [subKey] : [])];
     const { rows } = await sql<Record<string, unknown>>`select * from (${await list.source(filters.q)}) list
       where ${sql.join(conditions(list, filters, cursor), sql` and `)}
-      order by id desc ${subKey ? sql`, ${sql.ref(subKey)} desc` : sql``} limit ${limit + 1}`.execute(db);
+      order by ${sql.join(order.map((key) => sql`${sql.ref(key)} desc`))} limit ${limit + 1}`.execute(db);
     const last = rows.length > limit ? rows[limit - 1] : undefined;
     const items = rows.slice(0, limit).map((row) => ({
       id: String(row.id),

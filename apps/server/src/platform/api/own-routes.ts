@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Db, Tables } from '../database/tables.ts';
 import { notFound } from '../refusal.ts';
 import { idParams } from './fields.ts';
-import { pageOf, pageQuery, readPage } from './page.ts';
+import { pageOf, pageQuery, readOwnPage } from './page.ts';
 import { type Api, route } from './routes.ts';
 
 type OwnedTable = {
@@ -42,11 +42,8 @@ export function ownRoutes<Name extends OwnedTable, View>(
     url,
     route('customer', `Each ${noun}, newest first`, { querystring: pageQuery, response: { 200: pageOf(item) } }),
     async ({ customer, query }) => {
-      const rows = db
-        .selectFrom(sql<{ id: string; user_id: string }>`${sql.table(table)}`.as('owned'))
-        .selectAll()
-        .where('user_id', '=', customer.id);
-      const { items, nextCursor } = await readPage(rows, query);
+      const rows = db.selectFrom(sql<{ id: string; user_id: string }>`${sql.table(table)}`.as('owned')).selectAll();
+      const { items, nextCursor } = await readOwnPage(rows, customer.id, query);
       return { items: await Promise.all(items.map((row) => view(row as Tables[Name]))), nextCursor };
     },
   );

@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { field } from './fields.ts';
 
@@ -30,9 +30,8 @@ export function pageOf<Item extends z.ZodType>(
 export async function readPage<Schema, From extends keyof Schema, Row extends { id: string }>(
   query: SelectQueryBuilder<Schema, From, Row>,
   { cursor, limit }: PageRequest,
-  idColumn = 'id',
 ): Promise<Page<Row>> {
-  const id = sql.ref(idColumn);
+  const id = sql.ref('id');
   const rest = cursor ? query.where(id, '<', cursor) : query;
   const rows = (await rest
     .orderBy(id, 'desc')
@@ -40,6 +39,23 @@ export async function readPage<Schema, From extends keyof Schema, Row extends { 
     .execute()) as Row[];
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+}
+
+/**
+ * `column = value`, for a query that is then ordered by `column` and id, so that only their index can serve it. Given
+ * a plain `=`, PostgreSQL looks for a busy customer's rows among everyone's, from the newest back, however old they are.
+ */
+export function pinned(column: string, value: string): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(${[value]})`;
+}
+
+/** One page of a customer's own rows. */
+export function readOwnPage<Schema, From extends keyof Schema, Row extends { id: string }>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  userId: string,
+  request: PageRequest,
+): Promise<Page<Row>> {
+  return readPage(query.where(pinned('user_id', userId)).orderBy(sql.ref('user_id'), 'desc'), request);
 }
 
 export function mapPage<Row, Item>({ items, nextCursor }: Page<Row>, view: (row: Row) => Item): Page<Item> {
