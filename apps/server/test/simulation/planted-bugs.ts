@@ -38,7 +38,8 @@ export const plantedBugs: Record<string, [string, string, string]> = {
 export function plantBug(name: string): Plugin {
   const [file = '', right = '', wrong = ''] = plantedBugs[name] ?? [];
   return {
-    name: 'planted-bug',
+    // Vitest caches transformed modules by the plugins' names, so under one name every run would get the first bug.
+    name: `planted bug: ${name}`,
     enforce: 'pre',
     transform(code, id) {
       if (!id.endsWith(file)) return undefined;
