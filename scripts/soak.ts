@@ -1,7 +1,7 @@
 // The long simulation: npm run soak -- [SEED | FIRST-LAST] [--workers N]. See docs/simulation.md.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { findPostgres, HOW_TO_GET_POSTGRES, startCluster } from '../apps/server/test/postgres.ts';
@@ -35,8 +35,11 @@ if (!programs && !TEST_DATABASE_URL) {
 
 // Crashes are the drills' business, so nothing here waits for the disk.
 const undurable = { fsync: 'off', synchronous_commit: 'off', full_page_writes: 'off' };
-const cluster = programs && !TEST_DATABASE_URL ? await startCluster(programs, undurable) : undefined;
-const clusterUrl = cluster?.url ?? String(TEST_DATABASE_URL);
+const cluster =
+  programs && !TEST_DATABASE_URL
+    ? await startCluster(programs, { ...undurable, unix_socket_directories: tmpdir() })
+    : undefined;
+const clusterUrl = cluster?.url.replace('127.0.0.1', encodeURIComponent(tmpdir())) ?? String(TEST_DATABASE_URL);
 process.on('exit', () => cluster?.stop());
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
 

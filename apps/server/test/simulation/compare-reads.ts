@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { historyView, portfolioView } from './model/account.ts';
 import { grams, metals } from './model/arithmetic.ts';
 import { dayOf, isoDay } from './model/calendar.ts';
@@ -15,6 +16,8 @@ import { agree, type Customer, type Run, read } from './run.ts';
 
 const PAGE_ROWS = 200;
 const GLANCE_ROWS = 5;
+/** The server sends one rendering of the prices again for this long. */
+const BOARD_REUSE_MS = 5;
 
 /** Compares one route's answer with the model: a list's newest `rows`. */
 type Comparison = (run: Run, customer: Customer, rows: number) => Promise<void>;
@@ -81,7 +84,12 @@ const dealerReads: Comparison[] = [
     ({ world }) => world.batches,
     ({ rows, rial }) => ({ rowCount: String(rows), totalRial: String(rial) }),
   ),
-  async (run) => agree(await read(run, {}, '/prices'), pricesView(run.world)),
+  async (run) => {
+    const board = await read(run, {}, '/prices');
+    const now = Date.parse(board.now);
+    assert.ok(Math.abs(run.world.now - now) < BOARD_REUSE_MS, `The prices are those of ${board.now}`);
+    agree(board, pricesView({ ...run.world, now }));
+  },
   async (run) =>
     agree(await read(run, run.operators[0], '/operator/vault'), {
       items: metals.map((metal) => ({ ...coverView(run.world, metal), freeGrams: grams(run.world.unsold[metal]) })),

@@ -37,7 +37,6 @@ export function publish({ quotes, now }: World, metal: Metal, price: Price): voi
 
 export function pricesView(world: World): object {
   return {
-    now: new Date(world.now).toISOString(),
     items: metals.map((metal) => {
       const { buy, sell, at } = world.quotes[metal];
       const stale = priceRefusals(world, metal).stale_price;
