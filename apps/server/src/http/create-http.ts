@@ -1,9 +1,10 @@
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteHandlerMethod } from 'fastify';
 import type { z } from 'zod';
 import type { Feature, Services } from '../features/feature.ts';
 import type { Api } from '../platform/api/routes.ts';
+import { freeRoom } from '../platform/api/upload-room.ts';
 import { validate } from '../platform/api/validate.ts';
 import type { Log } from '../platform/log.ts';
 import { notFound } from '../platform/refusal.ts';
@@ -32,6 +33,16 @@ function logRequests(app: FastifyInstance, log: Log): void {
   });
 }
 
+function freeingRoom(handler: RouteHandlerMethod): RouteHandlerMethod {
+  return async function (request, reply) {
+    try {
+      return await handler.call(this, request, reply);
+    } finally {
+      freeRoom(request);
+    }
+  };
+}
+
 function registerFeature(app: FastifyInstance, feature: Feature, services: Services): void {
   app.register(async (scope) => {
     scope.addHook('onRoute', (route) => {
@@ -39,6 +50,7 @@ function registerFeature(app: FastifyInstance, feature: Feature, services: Servi
       if (!access) throw new Error(`${route.method} ${route.url} does not say who may call it`);
       route.schema = { tags: [feature.name], ...route.schema };
       if (access !== 'visitor') route.onRequest = authenticate(access, services);
+      if (route.config?.form) route.handler = freeingRoom(route.handler);
     });
     await feature.routes?.(scope as Api, services);
   });

@@ -2,7 +2,7 @@ import type { Text } from '@goldsilver/domain/format';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { languageOf } from '../platform/api/routes.ts';
 import { isPassingFailure, isStorageFull, isUnstorableValue } from '../platform/database/errors.ts';
-import { invalidRequest, Refusal, refuse, tooLarge, unavailable } from '../platform/refusal.ts';
+import { invalidRequest, Refusal, refuse, tooLarge, unavailable, unstorable } from '../platform/refusal.ts';
 
 export const MAX_JSON_BYTES = 64 * 1_024;
 
@@ -19,12 +19,7 @@ function toRefusal(error: FastifyError): Refusal | undefined {
   if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {
     return invalidRequest('body', { en: `${unreadable.en} ${error.message}`, fa: unreadable.fa });
   }
-  if (isUnstorableValue(error)) {
-    return invalidRequest('body', {
-      en: 'A value in the request cannot be stored.',
-      fa: 'یکی از مقدارهای درخواست ذخیره‌شدنی نیست.',
-    });
-  }
+  if (isUnstorableValue(error)) return unstorable();
   if (isStorageFull(error)) {
     return refuse(503, 'storage_full', {
       en: 'The server has no room for files just now, so nothing was saved. Try again later.',

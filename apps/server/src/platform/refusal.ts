@@ -33,6 +33,13 @@ export function invalidRequest(field: string, text: Text): Refusal {
   return refuse(400, 'invalid_request', text, { field });
 }
 
+export function unstorable(): Refusal {
+  return invalidRequest('body', {
+    en: 'A value in the request cannot be stored.',
+    fa: 'یکی از مقدارهای درخواست ذخیره‌شدنی نیست.',
+  });
+}
+
 export function notFound(): Refusal {
   return refuse(404, 'not_found', { en: 'We could not find that.', fa: 'موردی با این مشخصات پیدا نشد.' });
 }

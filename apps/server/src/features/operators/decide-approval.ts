@@ -1,10 +1,11 @@
 import type { SignedInOperator } from '../../platform/api/routes.ts';
 import { audit } from '../../platform/audit.ts';
+import { isUnstorableValue } from '../../platform/database/errors.ts';
 import type { Job } from '../../platform/jobs.ts';
-import { alreadyDecided, forbidden, notFound, Refusal } from '../../platform/refusal.ts';
+import { alreadyDecided, forbidden, notFound, Refusal, unstorable } from '../../platform/refusal.ts';
 import type { Approval, Services } from '../feature.ts';
 import { requireRole } from './sessions.ts';
-import type { ApprovalRow } from './tables.ts';
+import { type ApprovalRow, approvalColumns } from './tables.ts';
 
 type Verdict = { state: 'approved' } | { state: 'rejected'; reason: string };
 
@@ -29,8 +30,9 @@ export const applyApproval: Job<Services> = {
         requestId: id,
       });
     } catch (error) {
-      if (!(error instanceof Refusal) || error.status >= 500) throw error;
-      result = { state: 'failed', note: error.text };
+      const refusal = isUnstorableValue(error) ? unstorable() : error;
+      if (!(refusal instanceof Refusal) || refusal.status >= 500) throw error;
+      result = { state: 'failed', note: refusal.text };
     }
     await services.db.updateTable('approvals').set(result).where('id', '=', id).execute();
   },
@@ -48,7 +50,7 @@ export async function decideApproval(
   await db.transaction().execute(async (trx) => {
     const row = await trx
       .selectFrom('approvals')
-      .selectAll()
+      .select(approvalColumns)
       .where('id', '=', id)
       .forUpdate()
       .executeTakeFirstOrThrow(notFound);
@@ -84,5 +86,5 @@ export async function decideApproval(
     if (approves) await jobs.enqueue(trx, applyApproval.name, id);
   });
   await jobs.run(applyApproval.name, id);
-  return db.selectFrom('approvals').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  return db.selectFrom('approvals').select(approvalColumns).where('id', '=', id).executeTakeFirstOrThrow();
 }

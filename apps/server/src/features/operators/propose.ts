@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Caller, requestIdReused } from '../../ledger/index.ts';
+import { parseOrRefuse } from '../../platform/api/validate.ts';
 import { audit } from '../../platform/audit.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Approval, Services } from '../feature.ts';
 import { type ApprovalView, approvalView } from './approval-view.ts';
+import { approvalColumns } from './tables.ts';
 
 /** `json` is the proposal as `approval.input` reads it: from a route, `JSON.parse(request.rawBody)` with any ids added. */
 export function propose<Input>(
@@ -13,7 +15,7 @@ export function propose<Input>(
   caller: Caller,
 ): Promise<ApprovalView> {
   const { kind } = approval;
-  const summary = approval.describe(approval.input.parse(json));
+  const summary = approval.describe(parseOrRefuse(approval.input, json));
   const input = JSON.stringify(json);
   const now = clock.now();
 
@@ -31,7 +33,7 @@ export function propose<Input>(
         proposed_at: now,
       })
       .onConflict((conflict) => conflict.doNothing())
-      .returningAll()
+      .returning(approvalColumns)
       .executeTakeFirst();
     if (created) {
       await audit(

@@ -5,7 +5,19 @@ import type { Migrations, Tables } from '../../platform/database/tables.ts';
 
 /** `approved` is the moment between the second operator's word and the change; `failed` means the change was refused. */
 export const approvalStates = ['pending', 'approved', 'applied', 'failed', 'rejected'] as const;
-export type ApprovalRow = Selectable<Tables['approvals']>;
+/** Every column but the input, which for an imported list is many megabytes. */
+export const approvalColumns = [
+  'id',
+  'kind',
+  'summary',
+  'state',
+  'proposed_by',
+  'proposed_at',
+  'decided_by',
+  'decided_at',
+  'note',
+] as const;
+export type ApprovalRow = Pick<Selectable<Tables['approvals']>, (typeof approvalColumns)[number]>;
 
 declare module '../../platform/database/tables.ts' {
   interface Tables {

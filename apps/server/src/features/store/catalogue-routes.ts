@@ -1,3 +1,4 @@
+import { fromGrams } from '@goldsilver/domain/money';
 import { type Parsed, parseRial, understood } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -10,15 +11,19 @@ import { fileField, readForm } from '../../platform/api/uploads.ts';
 import { validate } from '../../platform/api/validate.ts';
 import { audited } from '../../platform/audited.ts';
 import { MAX_PHOTO_MEGABYTES, reencodePicture } from '../../platform/files/pictures.ts';
-import { notFound } from '../../platform/refusal.ts';
+import { notFound, type Refusal } from '../../platform/refusal.ts';
 import { oneOf, sift, siftRepeats, textUpTo } from '../../platform/spreadsheets/import-table.ts';
+import { eachInTurns } from '../../platform/take-turns.ts';
 import type { Services } from '../feature.ts';
 import { metalColumn } from '../prices/index.ts';
 import { purityColumn, weightColumn } from '../vault/index.ts';
-import { productRequest, savePicture, saveProduct } from './save-products.ts';
+import { productRequest, savePicture, saveProduct, saveProducts } from './save-products.ts';
 
 const PICTURE_PIXELS = 900;
+const AUDITED_ROWS = 1_000;
 const pictureForm = z.object({ file: fileField });
+
+type CatalogueRow = Omit<Required<z.input<typeof productRequest>>, 'active'> & { active: 'shown' | 'hidden' };
 
 function wholeAs<Value>(convert: (whole: bigint) => Value): (text: string) => Parsed<Value> {
   return (text) => {
@@ -84,7 +89,7 @@ export function catalogueRoutes(api: Api, services: Services): void {
     },
   );
 
-  importRoute(api, {
+  importRoute<CatalogueRow>(api, {
     url: '/operator/products/import',
     roles: ['fulfilment'],
     summary: 'Import a catalogue',
@@ -118,21 +123,30 @@ export function catalogueRoutes(api: Api, services: Services): void {
         example: 'shown',
       },
     },
-    check: (table) =>
-      sift(
+    async check(table) {
+      const faults = new Map<object, Refusal>();
+      await eachInTurns(table.rows, (row) => {
+        const result = validate(productRequest, { ...row, active: true });
+        if ('error' in result) faults.set(row, result.error);
+      });
+      return sift(
         siftRepeats(table, 'sku', ({ sku }) => sku),
         (row) => {
-          const result = validate(productRequest, { ...row, active: true });
-          return 'error' in result
-            ? { column: String(result.error.figures.field), code: 'invalid', text: result.error.text }
-            : undefined;
+          const fault = faults.get(row);
+          return fault && { column: String(fault.figures.field), code: 'invalid', text: fault.text };
         },
-      ),
+      );
+    },
     store: (rows, { operator }) =>
       audited(services, operator, 'store.importProducts', async (trx, now) => {
-        for (const row of rows)
-          await saveProduct(trx, productRequest.parse({ ...row, active: row.active === 'shown' }), now);
-        return { after: rows };
+        const products = rows.map((row) => ({
+          ...row,
+          weightGrams: fromGrams(row.weightGrams),
+          makingFeeRial: BigInt(row.makingFeeRial),
+          active: row.active === 'shown',
+        }));
+        await saveProducts(trx, products, now);
+        return { after: { count: rows.length, rows: rows.slice(0, AUDITED_ROWS) } };
       }),
   });
 }

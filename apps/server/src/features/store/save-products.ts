@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { field, saying } from '../../platform/api/fields.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Services } from '../feature.ts';
 import { productKinds } from './tables.ts';
+
+const ROWS_A_STATEMENT = 10_000;
 
 export const productRequest = z
   .object({
@@ -28,27 +31,35 @@ export const productRequest = z
     saying({ en: "A bar's kind and metal must agree.", fa: 'نوع شمش با فلز آن نمی‌خواند.' }, 'metal'),
   );
 
+type NewProduct = z.output<typeof productRequest>;
+
+async function upsert(db: Db, products: NewProduct[], now: Date): Promise<string[]> {
+  const all = (key: keyof NewProduct): unknown[] => products.map((product) => product[key]);
+  const keepsStock = products.every(({ stock }) => stock === undefined);
+  const { rows } = await sql<{ id: string }>`
+    insert into products (id, sku, title, kind, metal, weight_milligrams, purity, making_fee_rial, stock, active)
+    select id, sku, jsonb_build_object('fa', fa, 'en', en), kind, metal, weight, purity, fee, coalesce(stock, 0), active
+    from unnest(${products.map(() => newId(now))}::uuid[], ${all('sku')}::text[], ${all('titleFa')}::text[], ${all('titleEn')}::text[],
+      ${all('kind')}::text[], ${all('metal')}::text[], ${all('weightGrams')}::int8[], ${all('purity')}::int[],
+      ${all('makingFeeRial')}::int8[], ${all('stock')}::int[], ${all('active')}::boolean[]
+    ) given (id, sku, fa, en, kind, metal, weight, purity, fee, stock, active)
+    on conflict (sku) do update set title = excluded.title, kind = excluded.kind, metal = excluded.metal,
+      weight_milligrams = excluded.weight_milligrams, purity = excluded.purity, making_fee_rial = excluded.making_fee_rial,
+      stock = ${sql.ref(keepsStock ? 'products.stock' : 'excluded.stock')}, active = excluded.active
+    returning id`.execute(db);
+  return rows.map(({ id }) => id);
+}
+
 /** Adds a product, or changes the one with its code. */
-export async function saveProduct(db: Db, product: z.output<typeof productRequest>, now: Date): Promise<string> {
-  const { sku, kind, metal, purity, stock, active } = product;
-  const values = {
-    sku,
-    kind,
-    metal,
-    purity,
-    stock,
-    active,
-    title: { fa: product.titleFa, en: product.titleEn },
-    weight_milligrams: product.weightGrams,
-    making_fee_rial: product.makingFeeRial,
-  };
-  const { id } = await db
-    .insertInto('products')
-    .values({ ...values, id: newId(now), stock: stock ?? 0 })
-    .onConflict((conflict) => conflict.column('sku').doUpdateSet(values))
-    .returning('id')
-    .executeTakeFirstOrThrow();
+export async function saveProduct(db: Db, product: NewProduct, now: Date): Promise<string> {
+  const [id = ''] = await upsert(db, [product], now);
   return id;
+}
+
+/** The same for a catalogue, in which no code comes twice. */
+export async function saveProducts(db: Db, products: Required<NewProduct>[], now: Date): Promise<void> {
+  for (let start = 0; start < products.length; start += ROWS_A_STATEMENT)
+    await upsert(db, products.slice(start, start + ROWS_A_STATEMENT), now);
 }
 
 /** Each picture has its own address, so that phones can keep it for good. */

@@ -1,4 +1,4 @@
-import { formatGrams, type Language, metalName } from '@goldsilver/domain/format';
+import { formatGrams, type Language, metalName, type Text } from '@goldsilver/domain/format';
 import { type Metal, type Milligrams, metals, sum } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -9,6 +9,8 @@ import { refuse } from '../../platform/refusal.ts';
 import { defineApproval } from '../feature.ts';
 import { finenessOf } from './settings.ts';
 import type { Movement } from './tables.ts';
+
+const AUDITED_MOVEMENTS = 1_000;
 
 export const movementRequest = z.object({
   metal: field.metal,
@@ -31,45 +33,50 @@ export function recordMovement(changes: Changes, movement: Omit<Movement, 'id' |
 /** The numbered bars that are in the vault now. */
 export const barsInVault = sql`select * from (select distinct on (serial) * from vault_movements where serial is not null order by serial, id desc) latest where milligrams > 0`;
 
-async function loadSerialsInVault(db: Db, serials: string[]): Promise<Set<string>> {
-  const { rows } = await sql<{
-    serial: string;
-  }>`select serial from (${barsInVault}) bars where serial = any(${serials})`.execute(db);
+/** Those of `serials` that are in the vault now. */
+export async function loadSerialsInVault(db: Db, serials: string[]): Promise<Set<string>> {
+  const { rows } = await sql<{ serial: string }>`
+    select serial from unnest(${serials}::text[]) wanted (serial)
+    where (select milligrams from vault_movements where serial = wanted.serial order by id desc limit 1) > 0`.execute(
+    db,
+  );
   return new Set(rows.map(({ serial }) => serial));
 }
 
-/** Only the dealer's unsold metal can leave this way. */
+export function alreadyInVault(serial: string): Text {
+  return { en: `Bar ${serial} is already in the vault.`, fa: `شمش ${serial} هم‌اکنون در خزانه است.` };
+}
+
+/**
+ * Only the dealer's unsold metal can leave this way. A list of bars is all or nothing, and may take seconds to write,
+ * so it waits for other vault movements only, and touches the totals that every trade needs just before its commit.
+ */
 export const moveMetal = defineCommand<MovementRequest[], Set<string>, { movements: number }>({
   name: 'vault.move',
   guard: 'spend',
   customers: () => [],
-  locksTotals: true,
-  load: (db, [{ input }]) =>
-    loadSerialsInVault(
-      db,
-      input.flatMap(({ serial }) => serial ?? []),
-    ),
+  async load(db, [{ input }]) {
+    const serials = input.flatMap(({ serial }) => serial ?? []);
+    await sql`select pg_advisory_xact_lock(hashtextextended('vault movements', 0)),
+      set_config('idle_in_transaction_session_timeout', '20s', true)`.execute(db);
+    return loadSerialsInVault(db, serials);
+  },
   decide(movements, { loaded: inVault, changes, settings }) {
+    const net = { gold: { milligrams: 0n, cost: 0n }, silver: { milligrams: 0n, cost: 0n } };
     for (const { metal, direction, weightGrams, purity, serial, receipt, costRial } of movements) {
       const isIn = direction === 'in';
       if (serial && inVault.has(serial) === isIn) {
         const text = isIn
-          ? { en: `Bar ${serial} is already in the vault.`, fa: `شمش ${serial} هم‌اکنون در خزانه است.` }
+          ? alreadyInVault(serial)
           : { en: `Bar ${serial} is not in the vault.`, fa: `شمش ${serial} در خزانه نیست.` };
         return refuse(422, 'wrong_serial', text, { serial });
       }
       if (serial) inVault[isIn ? 'add' : 'delete'](serial);
       // Rounded down, so that the vault never counts more than it holds.
       const size = (weightGrams * BigInt(purity)) / BigInt(finenessOf(metal, settings));
-      const short = isIn ? undefined : changes.vaultShortOf(metal, size);
-      if (short) return short;
       const [milligrams, cost] = isIn ? [size, costRial] : [-size, -costRial];
-      changes.post('vault', [
-        line.dealer('vault', metal, -milligrams),
-        line.dealer('free_metal', metal, milligrams),
-        line.dealer('bank', 'rial', cost),
-        line.dealer('metal_cost', 'rial', -cost),
-      ]);
+      net[metal].milligrams += milligrams;
+      net[metal].cost += cost;
       recordMovement(changes, {
         metal,
         milligrams,
@@ -80,7 +87,19 @@ export const moveMetal = defineCommand<MovementRequest[], Set<string>, { movemen
         cost_rial: cost,
       });
     }
-    changes.audit = { after: movements };
+    for (const metal of metals) {
+      const { milligrams, cost } = net[metal];
+      const short = changes.vaultShortOf(metal, -milligrams);
+      if (short) return short;
+      changes.post('vault', [
+        line.dealer('vault', metal, -milligrams),
+        line.dealer('free_metal', metal, milligrams),
+        line.dealer('bank', 'rial', cost),
+        line.dealer('metal_cost', 'rial', -cost),
+      ]);
+    }
+    // The vault's own record has every bar, and cannot be changed either.
+    changes.audit = { after: movements.length > AUDITED_MOVEMENTS ? { count: movements.length, ...net } : movements };
     return { movements: movements.length };
   },
 });

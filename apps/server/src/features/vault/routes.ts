@@ -8,11 +8,11 @@ import { importRoute } from '../../platform/api/import-route.ts';
 import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
-import { type ImportColumn, siftRepeats, textUpTo } from '../../platform/spreadsheets/import-table.ts';
+import { type ImportColumn, sift, siftRepeats, textUpTo } from '../../platform/spreadsheets/import-table.ts';
 import type { Services } from '../feature.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
 import { metalColumn } from '../prices/index.ts';
-import { movementRequest, vaultMovement } from './move-metal.ts';
+import { alreadyInVault, loadSerialsInVault, movementRequest, vaultMovement } from './move-metal.ts';
 import { readCover } from './read-cover.ts';
 import { finenessOf } from './settings.ts';
 
@@ -125,7 +125,17 @@ export function routes(api: Api, services: Services): void {
       receipt: { label: { en: 'Receipt', fa: 'رسید' }, parse: textUpTo(100), example: 'R-17' },
       costRial: { label: { en: 'Cost', fa: 'بها' }, parse: parseRial, example: '34000000000' },
     },
-    check: (table) => siftRepeats(table, 'serial', ({ serial }) => serial),
+    async check(table) {
+      const inVault = await loadSerialsInVault(
+        services.db,
+        table.rows.map(({ serial }) => serial),
+      );
+      return sift(
+        siftRepeats(table, 'serial', ({ serial }) => serial),
+        ({ serial }) =>
+          inVault.has(serial) ? { column: 'serial', code: 'wrong_serial', text: alreadyInVault(serial) } : undefined,
+      );
+    },
     store: (rows, request) =>
       propose(
         services,

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { toJson } from '../json.ts';
 import { sendTable, tableFormats } from '../spreadsheets/export-table.ts';
+import { MAX_IMPORT_MEGABYTES } from '../spreadsheets/import-limits.ts';
 import {
   type ImportColumn,
   type ImportColumns,
@@ -9,13 +10,15 @@ import {
   importTable,
   type Numbered,
 } from '../spreadsheets/import-table.ts';
-import { MAX_IMPORT_MEGABYTES } from '../spreadsheets/read-cells.ts';
+import { oneAtATime } from '../take-turns.ts';
 import { wire } from './fields.ts';
 import { type Api, languageOf, type Role, route } from './routes.ts';
 import { fileField, readForm } from './uploads.ts';
 
 const PREVIEW_ROWS = 100;
 const MAX_PROBLEMS = 5_000;
+
+const inTurn = oneAtATime();
 
 const form = z.object({ file: fileField });
 const answer = z
@@ -71,9 +74,13 @@ export function importRoute<Row extends object>(
       { form },
     ),
     async (request) => {
-      const read = await importTable((await readForm(request, form, MAX_IMPORT_MEGABYTES)).file, columns);
-      const { rows, problems } = check ? await check(read) : read;
-      if (!request.query.dryRun && rows.length > 0) await store(rows, request);
+      const { file } = await readForm(request, form, MAX_IMPORT_MEGABYTES);
+      const { rows, problems } = await inTurn(async () => {
+        const read = await importTable(file, columns);
+        const table = check ? await check(read) : read;
+        if (!request.query.dryRun && table.rows.length > 0) await store(table.rows, request);
+        return table;
+      });
       return {
         columns: entries.map(([key, { label }]) => ({ key, label })),
         rows: JSON.parse(toJson(rows.slice(0, PREVIEW_ROWS).map(({ row: _number, ...values }) => view(values as Row)))),

@@ -1,8 +1,9 @@
 import { formatDigits } from '@goldsilver/domain/format';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { type Refusal, tooLarge } from '../refusal.ts';
+import { Refusal, tooLarge } from '../refusal.ts';
 import { saying } from './fields.ts';
+import { roomFor } from './upload-room.ts';
 import { parseOrRefuse } from './validate.ts';
 
 export const MEGABYTE = 1_024 * 1_024;
@@ -29,14 +30,23 @@ export async function readForm<Value>(
   const limits = { fileSize: maxMegabytes * MEGABYTE, files: MAX_FILES, fields: 20, fieldSize: 4_096 };
   if (Number(request.headers['content-length']) > MAX_FILES * limits.fileSize + MEGABYTE)
     throw fileTooLarge('file', maxMegabytes);
+  const keep = roomFor(request);
   const values = new Map<string, unknown>();
   let field = '';
   try {
     for await (const part of request.parts({ limits })) {
       field = part.fieldname;
-      values.set(field, part.type === 'file' ? await part.toBuffer() : part.value);
+      if (part.type !== 'file') {
+        values.set(field, part.value);
+        continue;
+      }
+      const chunks: Buffer[] = [];
+      for await (const chunk of part.file) chunks.push(keep(chunk));
+      if (part.file.truncated) throw fileTooLarge(field, maxMegabytes);
+      values.set(field, Buffer.concat(chunks));
     }
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     // The parser's other errors, such as a cut-off body, carry no status.
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
       ? fileTooLarge(field, maxMegabytes)

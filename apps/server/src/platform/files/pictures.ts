@@ -1,9 +1,14 @@
 import { invalidRequest, tooLarge } from '../refusal.ts';
+import { oneAtATime } from '../take-turns.ts';
 
 export const MAX_PHOTO_MEGABYTES = 15;
 const MAX_PIXELS = 60_000_000;
-/** Camera formats only: a vector or a document is not a photo, whatever it is called. */
-const FORMATS = ['jpeg', 'png', 'webp'];
+const LONGEST_SECONDS = 30;
+/** How JPEG, PNG and WebP files begin, in hex. No other decoder is shown a byte, whatever the file is called. */
+const CAMERA_FORMAT = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
+
+/** Some small files unpack whole, to hundreds of megabytes. */
+const inTurn = oneAtATime();
 
 /** A fresh upright JPEG, so that nothing of the upload survives but its pixels: no location, and no payload. */
 export async function reencodePicture(bytes: Buffer, field: string, longestSide: number): Promise<Buffer> {
@@ -15,21 +20,22 @@ export async function reencodePicture(bytes: Buffer, field: string, longestSide:
   const refuseIt = (): never => {
     throw notPicture;
   };
-  if (bytes.length === 0) refuseIt();
+  if (!CAMERA_FORMAT.test(bytes.toString('hex', 0, 12))) refuseIt();
+  // Each upload is seen once, so a cache would only keep identity photos in memory.
+  sharp.cache(false);
   const picture = sharp(bytes, { limitInputPixels: false });
-  const { format, width, height } = await picture.metadata().catch(refuseIt);
-  if (!FORMATS.includes(format)) refuseIt();
+  const { width, height } = await picture.metadata().catch(refuseIt);
   if (width * height > MAX_PIXELS) {
     throw tooLarge(
       { en: `${field} is too large: a picture can have 60 megapixels at most.`, fa: 'تصویر حداکثر ۶۰ مگاپیکسل است.' },
       { field, maxPixels: MAX_PIXELS },
     );
   }
-  return picture
+  picture
+    .timeout({ seconds: LONGEST_SECONDS })
     .rotate()
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(refuseIt);
+    .jpeg({ quality: 85 });
+  return inTurn(() => picture.toBuffer()).catch(refuseIt);
 }

@@ -1,7 +1,12 @@
 import { languages, type Text } from '@goldsilver/domain/format';
 import { type Parsed, searchKey, understood, unreadable } from '@goldsilver/domain/typing';
 import { invalidRequest } from '../refusal.ts';
-import { HEADER_DEPTH, MAX_IMPORT_ROWS, readCells, tooManyRows } from './read-cells.ts';
+import { eachInTurns } from '../take-turns.ts';
+import { HEADER_DEPTH, MAX_IMPORT_ROWS, tooManyRows } from './import-limits.ts';
+import { readCells } from './read-cells.ts';
+
+/** No column takes more, and no parser is shown more. */
+const LONGEST_CELL = 1_000;
 
 export interface ImportColumn<Value> {
   /** The column answers to its key, to either label, and to any alias, however they are typed. */
@@ -40,16 +45,17 @@ export function oneOf<Value extends string>(words: Record<Value, string[]>): (te
     `یکی از این‌ها را بنویسید: ${entries.map(([value, [first]]) => first ?? value).join('، ')}.`,
   );
   return (text) => {
-    const value = values.get(searchKey(text));
+    const value = values.get(text) ?? values.get(searchKey(text));
     return value ? understood(value) : unknown;
   };
 }
 
 export function textUpTo(maxLength: number): (text: string) => Parsed<string> {
-  return (text) =>
-    text.length <= maxLength
-      ? understood(text)
-      : unreadable('too_long', `At most ${maxLength} characters.`, 'متن بیش از اندازه بلند است.');
+  return (text) => (text.length <= maxLength ? understood(text) : tooLong(maxLength));
+}
+
+function tooLong(maxLength: number): Parsed<never> {
+  return unreadable('too_long', `At most ${maxLength} characters.`, 'متن بیش از اندازه بلند است.');
 }
 
 function readCell<Value>(column: ImportColumn<Value>, cell: string): Parsed<Value> {
@@ -57,7 +63,8 @@ function readCell<Value>(column: ImportColumn<Value>, cell: string): Parsed<Valu
     return column.blank === undefined
       ? unreadable('missing', 'This cell is empty.', 'این خانه خالی است.')
       : understood(column.blank);
-  if (cell.includes('\ufffd') || cell.includes('\0'))
+  if (cell.length > LONGEST_CELL) return tooLong(LONGEST_CELL);
+  if (/[\ufffd\p{Cs}]|[^\P{Cc}\t\n\r]/u.test(cell))
     return unreadable(
       'bad_encoding',
       'Save the file as CSV UTF-8 or xlsx.',
@@ -74,7 +81,9 @@ export async function importTable<Row>(bytes: Buffer, definition: ImportColumns<
     names: [key, ...languages.map((language) => column.label[language]), ...(column.aliases ?? [])].map(searchKey),
   }));
   const placesIn = (cells: string[], names: string[]): number[] =>
-    cells.flatMap((cell, index) => (names.includes(searchKey(cell)) ? [index] : []));
+    cells.flatMap((cell, index) =>
+      cell && cell.length <= LONGEST_CELL && names.includes(searchKey(cell)) ? [index] : [],
+    );
   const missingFrom = (cells: string[]): typeof columns =>
     columns.filter(({ column, names }) => column.blank === undefined && placesIn(cells, names).length === 0);
   const isHeader = (cells: string[]): boolean =>
@@ -102,8 +111,10 @@ export async function importTable<Row>(bytes: Buffer, definition: ImportColumns<
 
   const result: ImportedTable<Row> = { rows: [], problems: [] };
   let count = 0;
-  table.forEach((cells, index) => {
-    if (index <= headerAt || cells.every((cell) => cell.trim() === '') || cells.join() === header.join()) return;
+  const repeatsHeader = (cells: string[]): boolean =>
+    cells.length === header.length && cells.every((cell, place) => cell === header[place]);
+  await eachInTurns(table, (cells, index) => {
+    if (index <= headerAt || cells.every((cell) => cell.trim() === '') || repeatsHeader(cells)) return;
     if (++count > MAX_IMPORT_ROWS) throw tooManyRows();
     const row: Record<string, unknown> = { row: index + 1 };
     // An unquoted grouped number spills into the next cells, and would shift every figure after it.
