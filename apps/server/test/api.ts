@@ -25,7 +25,8 @@ export function apiAt(url: string, { token, pin }: Identity = {}) {
     body?: unknown,
     headers: Record<string, string> = {},
   ): Promise<Answer> {
-    const isJson = body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
+    const isJson =
+      body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams || body instanceof Blob);
     const response = await fetch(new URL(path, url), {
       method,
       redirect: 'manual',
