@@ -1,4 +1,4 @@
-import { type Environment, readConfig } from '../platform/config.ts';
+import { type Config, type Environment, readConfig } from '../platform/config.ts';
 import { openFiles } from '../platform/files/open-files.ts';
 import { createKeyring } from '../platform/keyring.ts';
 import { createLog } from '../platform/log.ts';
@@ -28,13 +28,24 @@ export function liveParts(env: Environment): PlatformParts {
   };
 }
 
+function warningsAbout({ publicUrl, trustedProxies }: Config): string[] {
+  return [
+    ...(publicUrl?.startsWith('https:') ? [] : ['PUBLIC_URL is not https: PINs and tokens would travel in the clear.']),
+    ...(trustedProxies
+      ? []
+      : ["TRUSTED_PROXIES is not set: behind a proxy, all customers would share that address's limits."]),
+  ];
+}
+
 /** Real money: it names everything that is missing at once, and no local provider can be chosen. */
 export function liveAssembly(env: Environment): Assembly {
   const { providers, missing } = liveProviders(env, createLog(readConfig('live', env).logLevel));
   requireAll([...unset(env, ['DATABASE_URL', 'SECRET_KEYS', 'PUBLIC_URL']), ...missing]);
+  const parts = liveParts(env);
+  for (const warning of warningsAbout(parts.config)) parts.log.warn(warning);
   const quickToCount = keyUses.filter(({ inFiles }) => !inFiles);
   return {
-    ...liveParts(env),
+    ...parts,
     features,
     providers: () => providers,
     prepare: (services) => requireKeys(services, quickToCount),

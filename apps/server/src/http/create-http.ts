@@ -1,4 +1,3 @@
-import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteHandlerMethod } from 'fastify';
 import type { z } from 'zod';
@@ -13,6 +12,7 @@ import { healthRoutes } from './health.ts';
 import { serveMetrics } from './metrics.ts';
 import { registerOpenApi } from './openapi.ts';
 import { MAX_JSON_BYTES, sendProblem } from './problems.ts';
+import { secureAnswers } from './secure-headers.ts';
 
 function readJsonBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -85,14 +85,10 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   app.decorateRequest('operator');
   readJsonBodies(app);
   logRequests(app, services.log);
-  // Answers hold balances and personal details, so nothing may store them unless a route says otherwise.
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-    done();
-  });
+  secureAnswers(app);
   const origin = services.config.corsOrigin;
   if (origin) await app.register(import('@fastify/cors'), { origin, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
-  await app.register(formBody);
+
   await app.register(multipart);
   await registerOpenApi(app);
   if (services.config.metricsToken) await serveMetrics(app, services, services.config.metricsToken);

@@ -1,10 +1,13 @@
 import type { Text } from '@goldsilver/domain/format';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { languageOf } from '../platform/api/routes.ts';
+import { logSecurityEvent } from '../platform/api/security-events.ts';
 import { isPassingFailure, isStorageFull, isUnstorableValue } from '../platform/database/errors.ts';
 import { invalidRequest, Refusal, refuse, tooLarge, unavailable, unstorable } from '../platform/refusal.ts';
 
 export const MAX_JSON_BYTES = 64 * 1_024;
+
+const SHUT_OUT = [401, 403, 429];
 
 const unreadable: Text = { en: 'The request could not be read.', fa: 'درخواست خوانا نیست.' };
 
@@ -43,6 +46,7 @@ export function sendProblem(error: FastifyError | Refusal, request: FastifyReque
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   }
   const { status, code, text, figures } = refusal ?? bug();
+  if (SHUT_OUT.includes(status)) logSecurityEvent(request, code);
   if (figures.retryAfterSeconds) reply.header('retry-after', figures.retryAfterSeconds);
   const problem = { ...figures, status, code, detail: text[languageOf(request)] };
   return reply.code(status).type('application/problem+json').send(JSON.stringify(problem));

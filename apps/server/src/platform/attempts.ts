@@ -1,4 +1,5 @@
 import { formatDigits } from '@goldsilver/domain/format';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Db } from './database/tables.ts';
 import { rateLimited } from './refusal.ts';
@@ -9,8 +10,17 @@ export interface Limit {
   minutes: number;
 }
 
-/** Counts one attempt, for all processes together, and refuses it when its window has had too many. */
-export async function countAttempt(db: Db, { key, most, minutes }: Limit, now: Date): Promise<void> {
+/** What a limit by address counts under. One subscriber has a whole /64 of IPv6 addresses to choose from. */
+export function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return 'unknown';
+  const parsed = ipaddr.process(address);
+  return parsed instanceof ipaddr.IPv6
+    ? `${parsed.toNormalizedString().split(':', 4).join(':')}::/64`
+    : parsed.toString();
+}
+
+/** Counts one attempt, for all processes together. Returns the seconds to wait when its window has had too many. */
+export async function tallyAttempt(db: Db, { key, most, minutes }: Limit, now: Date): Promise<number> {
   const fresh = sql`attempts.resets_at <= ${now}`;
   const { count, resets_at } = await db
     .insertInto('attempts')
@@ -23,8 +33,13 @@ export async function countAttempt(db: Db, { key, most, minutes }: Limit, now: D
     )
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (count <= most) return;
-  const seconds = Math.ceil((resets_at.getTime() - now.getTime()) / 1_000);
+  return count <= most ? 0 : Math.ceil((resets_at.getTime() - now.getTime()) / 1_000);
+}
+
+/** Counts one attempt, and refuses it when there have been too many. */
+export async function countAttempt(db: Db, limit: Limit, now: Date): Promise<void> {
+  const seconds = await tallyAttempt(db, limit, now);
+  if (seconds === 0) return;
   const wait = Math.ceil(seconds / 60);
   throw rateLimited(
     {
@@ -33,6 +48,11 @@ export async function countAttempt(db: Db, { key, most, minutes }: Limit, now: D
     },
     seconds,
   );
+}
+
+/** For an attempt that came to nothing through no fault of whoever made it. */
+export async function uncountAttempt(db: Db, { key }: Limit): Promise<void> {
+  await db.updateTable('attempts').set({ count: sql`count - 1` }).where('key', '=', key).execute();
 }
 
 export async function forgetAttempts(db: Db, ...keys: string[]): Promise<void> {

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -26,6 +27,12 @@ export interface Config {
   logLevel: string;
 }
 
+/** A range of everything would let any caller choose its own address. */
+function isProxy(entry: string): boolean {
+  const [address = '', range] = entry.trim().split('/');
+  return ['loopback', 'linklocal', 'uniquelocal'].includes(address) || (isIP(address) !== 0 && range !== '0');
+}
+
 const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4_000),
@@ -35,7 +42,13 @@ const schema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isProxy),
+      'must list addresses or ranges such as 10.0.0.0/8, with commas between',
+    )
+    .optional(),
   CORS_ORIGIN: z.url().optional(),
   METRICS_TOKEN: z.string().min(16).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),

@@ -7,9 +7,6 @@ function describeError(error: NodeJS.ErrnoException): object {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }
 
-export function createLog(level: string): Log {
-  return pino(
-    { level, base: { pid: process.pid }, serializers: { err: describeError } },
-    pino.destination({ sync: false }),
-  );
+export function createLog(level: string, destination: pino.DestinationStream = pino.destination({ sync: false })): Log {
+  return pino({ level, base: { pid: process.pid }, serializers: { err: describeError } }, destination);
 }

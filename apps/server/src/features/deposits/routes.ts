@@ -1,6 +1,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { customerCaller, transactionStatuses } from '../../ledger/index.ts';
+import { withBrowserForms } from '../../platform/api/browser-forms.ts';
 import { idParams, wire } from '../../platform/api/fields.ts';
 import { sendPage } from '../../platform/api/html-page.ts';
 import { type Api, needsRequestId, originOf, route } from '../../platform/api/routes.ts';
@@ -101,20 +102,22 @@ export function routes(api: Api, services: Services): void {
     },
   );
 
-  api.route({
-    ...route('visitor', "Where the gateway sends the payer back. It only prompts the server's own check", {
-      params: idParams,
+  withBrowserForms(api, (forms) =>
+    forms.route({
+      ...route('visitor', "Where the gateway sends the payer back. It only prompts the server's own check", {
+        params: idParams,
+      }),
+      method: ['GET', 'POST'],
+      url: '/deposits/:id/callback',
+      async handler({ params, query, body }, reply) {
+        const deposit = await getDeposit(db, params.id);
+        await countAttempt(db, { key: `callbacks ${deposit.id}`, most: 30, minutes: 10 }, clock.now());
+        const receipt = gatewayOf(services, deposit)?.receiptIn?.({ ...(query as object), ...(body as object) });
+        await settleDeposit(services, deposit, receipt).catch((err) => log.warn({ err }, 'a deposit is still unknown'));
+        return goBack(reply, deposit);
+      },
     }),
-    method: ['GET', 'POST'],
-    url: '/deposits/:id/callback',
-    async handler({ params, query, body }, reply) {
-      const deposit = await getDeposit(db, params.id);
-      await countAttempt(db, { key: `callbacks ${deposit.id}`, most: 30, minutes: 10 }, clock.now());
-      const receipt = gatewayOf(services, deposit)?.receiptIn?.({ ...(query as object), ...(body as object) });
-      await settleDeposit(services, deposit, receipt).catch((err) => log.warn({ err }, 'a deposit is still unknown'));
-      return goBack(reply, deposit);
-    },
-  });
+  );
 
   operatorRoutes(api, services);
 }

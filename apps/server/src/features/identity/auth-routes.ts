@@ -3,6 +3,7 @@ import { parseCode, parsePhone } from '@goldsilver/domain/identifiers';
 import { z } from 'zod';
 import { done, field, typed, wire } from '../../platform/api/fields.ts';
 import { type Api, languageOf, route } from '../../platform/api/routes.ts';
+import { logSecurityEvent } from '../../platform/api/security-events.ts';
 import { type Notice, notify } from '../../platform/outbox.ts';
 import type { Services } from '../feature.ts';
 import { newSecret, openSession, refreshSession, revokeSessions, trustDevice } from './sessions.ts';
@@ -63,6 +64,7 @@ export function authRoutes(api: Api, services: Services): void {
       const { deviceKey = newSecret(), deviceName = '' } = request.body;
       const hasPin = user.pin_hash !== null;
       const session = await openSession(db, { userId: user.id, deviceKey, deviceName, hasPin }, clock.now());
+      logSecurityEvent(request, session.restricted ? 'code_given' : 'signed_in', user.id);
       return {
         token: tokens.customer.issue(session, TOKEN_SECONDS),
         refreshToken: session.refreshToken,
@@ -89,7 +91,8 @@ export function authRoutes(api: Api, services: Services): void {
       body: z.object({ pin: z.string().max(50) }),
       response: done,
     }),
-    async ({ customer, body }) => {
+    async (request) => {
+      const { customer, body } = request;
       await withPin(services, customer, body.pin, async (trx, restricted) => {
         if (!restricted) return;
         const now = clock.now();
@@ -98,6 +101,7 @@ export function authRoutes(api: Api, services: Services): void {
         await updateUser(trx, customer.id, { hold_until: until });
         await notify(trx, newDeviceNotice(customer.id, until), now);
       });
+      logSecurityEvent(request, 'device_unlocked');
       return {};
     },
   );

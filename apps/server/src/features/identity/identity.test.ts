@@ -111,3 +111,23 @@ test('signing out ends the session at once, on the order path too', async () => 
   await trader.post('/auth/sign-out');
   expect((await trader.refused('/orders', sell)).code).toBe('unauthenticated');
 });
+
+test("support can sign out a stolen phone, which then needs the PIN like a stranger's", async () => {
+  const trader = await server.trader();
+  await (await server.operator('support')).post(`/operator/customers/${trader.id}/sign-out`, { reason: 'Stolen' });
+  expect((await trader.send('GET', '/me')).status).toBe(401);
+  expect((await signIn(server, trader.phone, trader.deviceKey)).user.pinRequired).toBe(true);
+});
+
+test('a session ends after 30 days unused, and after 180 however much it is used', async () => {
+  const [used, idle] = [await signIn(server, newPhone()), await signIn(server, newPhone())];
+  const refresh = async ({ refreshToken }) =>
+    (await server.visitor.send('POST', '/auth/refresh', { refreshToken })).status;
+  const statuses = [];
+  for (let month = 1; month <= 7; month++) {
+    await server.passSeconds(29 * 86_400);
+    statuses.push(await refresh(used));
+    if (month === 2) expect(await refresh(idle)).toBe(401);
+  }
+  expect(statuses).toEqual([200, 200, 200, 200, 200, 200, 401]);
+});

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { authRoutes } from './auth-routes.ts';
 import { keyUses } from './key-uses.ts';
+import { operatorRoutes } from './operator-routes.ts';
 import { profileRoutes } from './profile-routes.ts';
 import * as settings from './settings.ts';
 import { migrations } from './tables.ts';
@@ -9,7 +10,7 @@ export { createAuthorise, standingRefusal } from './authorise.ts';
 export { pinUse, resetPinsUnder } from './key-uses.ts';
 export { hashPin, noWrongPins } from './pin.ts';
 export { newSecret, openSession, requireSession, revokeSessions, trustDevice } from './sessions.ts';
-export { codesPerAddress } from './settings.ts';
+export { codesPerAddress, codesPerDay } from './settings.ts';
 export { type KycState, kycStates, type User } from './tables.ts';
 export { createUser, findUserByPhone, freezeAccount, getUser, holdUntil, nameKeys, updateUser } from './users.ts';
 
@@ -21,6 +22,7 @@ export const identity: Feature = {
   routes(api, services) {
     authRoutes(api, services);
     profileRoutes(api, services);
+    operatorRoutes(api, services);
   },
   jobs: [
     {

@@ -2,12 +2,14 @@ import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@goldsilver/domain/calendar';
 import type { SignedInCustomer } from '../../platform/api/routes.ts';
 import type { Db } from '../../platform/database/tables.ts';
-import { newId } from '../../platform/ids.ts';
+import { firstIdAt, newId } from '../../platform/ids.ts';
 import { unauthenticated } from '../../platform/refusal.ts';
 import { pinRequired } from './refusals.ts';
 
 export const BIOMETRIC_PURPOSE = 'biometric secret';
 const IDLE_DAYS = 30;
+/** However much it is used, a session then needs an SMS code again. */
+const LONGEST_DAYS = 180;
 
 export function newSecret(): string {
   return randomBytes(32).toString('base64url');
@@ -68,6 +70,7 @@ export async function refreshSession(db: Db, refreshToken: string, now: Date): P
     .where('id', '=', sessionId)
     .where('refresh_hash', '=', hashSecret(secret))
     .where('revoked_at', 'is', null)
+    .where('id', '>=', firstIdAt(new Date(now.getTime() - LONGEST_DAYS * DAY_MS)))
     .where('refreshed_at', '>', new Date(now.getTime() - IDLE_DAYS * DAY_MS))
     .returning(['user_id', 'device_id'])
     .executeTakeFirstOrThrow(unauthenticated);
@@ -103,6 +106,11 @@ export async function revokeSessions(
     .execute();
 }
 
+/** Each must then give the PIN again, as a new device does. */
+export async function forgetDevices(db: Db, userId: string): Promise<void> {
+  await db.updateTable('devices').set({ trusted_at: null }).where('user_id', '=', userId).execute();
+}
+
 /** Makes this session's device known. With `alone`, every other device is signed out and forgotten. */
 export async function trustDevice(
   db: Db,
@@ -111,7 +119,7 @@ export async function trustDevice(
   options: { alone: boolean },
 ): Promise<void> {
   if (options.alone) {
-    await db.updateTable('devices').set({ trusted_at: null }).where('user_id', '=', id).execute();
+    await forgetDevices(db, id);
     await db
       .updateTable('sessions')
       .set({ revoked_at: now, biometric_secret: null })

@@ -36,6 +36,12 @@ export const codeTries = setting.integer(
   5,
   { min: 1, max: 10 },
 );
+export const codesPerDay = setting.integer(
+  'identity.codesPerDay',
+  { en: 'Codes for a number in a day', fa: 'سقف کد ورود برای هر شماره در روز' },
+  20,
+  { min: 5, max: 10_000_000, money: false },
+);
 export const codesPerAddress = setting.integer(
   'identity.codesPerAddress',
   { en: 'Codes for one network address in an hour', fa: 'سقف کد ورود برای هر نشانی شبکه در ساعت' },

@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { Language } from '@goldsilver/domain/format';
-import { countAttempt, forgetAttempts } from '../../platform/attempts.ts';
+import { countAttempt, forgetAttempts, networkOf, uncountAttempt } from '../../platform/attempts.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import { refuse, unavailable } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { hashSecret } from './sessions.ts';
-import { codeSeconds, codesPerAddress, codesPerHour, codeTries } from './settings.ts';
+import { codeSeconds, codesPerAddress, codesPerDay, codesPerHour, codeTries } from './settings.ts';
 import type { User } from './tables.ts';
 import { createUser, findUserByPhone, getUser } from './users.ts';
 
@@ -40,10 +40,21 @@ export async function sendCode(
   const now = clock.now();
   const scope = await scopeOf(db, asker);
   await countAttempt(db, { key: `codes sent ${scope}`, most: settings.get(codeTries), minutes: WINDOW_MINUTES }, now);
-  if (scope === asker.phone) {
-    await countAttempt(db, { key: `codes from ${address}`, most: settings.get(codesPerAddress), minutes: 60 }, now);
-    await countAttempt(db, { key: 'codes', most: settings.get(codesPerHour), minutes: 60 }, now);
-  }
+  const isStranger = scope === asker.phone;
+  if (isStranger)
+    await countAttempt(
+      db,
+      { key: `codes from ${networkOf(address)}`, most: settings.get(codesPerAddress), minutes: 60 },
+      now,
+    );
+  // Signing in clears the short limit, but not this one: else whoever holds one number could order codes without end.
+  const daily = {
+    key: `codes today ${asker.phone} ${isStranger ? 'unknown' : 'known'}`,
+    most: settings.get(codesPerDay),
+    minutes: 24 * 60,
+  };
+  await countAttempt(db, daily, now);
+  if (isStranger) await countAttempt(db, { key: 'codes', most: settings.get(codesPerHour), minutes: 60 }, now);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const row = {
     scope,
@@ -55,8 +66,9 @@ export async function sendCode(
     .values(row)
     .onConflict((conflict) => conflict.column('scope').doUpdateSet(row))
     .execute();
-  await providers.sms.sendCode(asker.phone, code).catch((err) => {
+  await providers.sms.sendCode(asker.phone, code).catch(async (err) => {
     log.error({ err }, 'a sign-in code was not sent');
+    await uncountAttempt(db, daily);
     throw unavailable();
   });
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../feature.ts';
 import { routes } from './routes.ts';
-import { sendAlerts } from './send-alerts.ts';
+import { alertsPerDay, sendAlerts } from './send-alerts.ts';
 
-export const notices: Feature = { name: 'notices', routes, jobs: [sendAlerts] };
+export const notices: Feature = { name: 'notices', routes, settings: [alertsPerDay], jobs: [sendAlerts] };

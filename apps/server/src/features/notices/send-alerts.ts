@@ -1,19 +1,29 @@
 import { DAY_MS } from '@goldsilver/domain/calendar';
+import { tallyAttempt, uncountAttempt } from '../../platform/attempts.ts';
 import type { Job } from '../../platform/jobs.ts';
+import { setting } from '../../platform/setting-kinds.ts';
 import type { Services } from '../feature.ts';
 
 const PAGE = 200;
 const AT_ONCE = 10;
 
+/** A customer can cause alerts at will, and each is paid for. Kinds are counted apart, so that one cannot drown another. */
+export const alertsPerDay = setting.integer(
+  'notices.alertsPerDay',
+  { en: 'SMS alerts of one kind for a customer in a day', fa: 'سقف روزانهٔ پیامک‌های هر نوع هشدار برای هر مشتری' },
+  30,
+  { min: 5, max: 10_000, money: false },
+);
+
 /** Sends the outbox's SMS, each at least once. One that no provider takes is tried for a day, and stays in the app's inbox. */
 export const sendAlerts: Job<Services> = {
   name: 'notices.sendAlerts',
   everySeconds: 5,
-  async run({ db, clock, providers, log }) {
+  async run({ db, clock, settings, providers, log }) {
     const due = db
       .selectFrom('notices')
       .innerJoin('users', 'users.id', 'user_id')
-      .select(['notices.id', 'title', 'body', 'phone', 'language', 'notices.created_at'])
+      .select(['notices.id', 'user_id', 'kind', 'title', 'body', 'phone', 'language', 'notices.created_at'])
       .where('sms_due', '=', true);
     let page = await due.orderBy('notices.id').limit(PAGE).execute();
     while (page.length > 0) {
@@ -21,13 +31,16 @@ export const sendAlerts: Job<Services> = {
       const finished: string[] = [];
       const worker = async (): Promise<void> => {
         for (let notice = page.shift(); notice; notice = page.shift()) {
-          const { id, phone, title, body, language, created_at } = notice;
+          const { id, user_id, kind, phone, title, body, language, created_at } = notice;
+          const limit = { key: `sms ${kind} ${user_id}`, most: settings.get(alertsPerDay), minutes: 24 * 60 };
+          const now = clock.now();
+          const isWanted = now.getTime() - created_at.getTime() < DAY_MS && (await tallyAttempt(db, limit, now)) === 0;
           try {
-            if (clock.now().getTime() - created_at.getTime() < DAY_MS)
-              await providers.sms.sendAlert(phone, `${title[language]}\n${body[language]}`);
+            if (isWanted) await providers.sms.sendAlert(phone, `${title[language]}\n${body[language]}`);
             finished.push(id);
           } catch (err) {
             log.warn({ err, notice: id }, 'an alert was not sent');
+            await uncountAttempt(db, limit);
           }
         }
       };

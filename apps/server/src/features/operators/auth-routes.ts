@@ -3,13 +3,15 @@ import type { Selectable, Updateable } from 'kysely';
 import { z } from 'zod';
 import { done, saying, typed, wire } from '../../platform/api/fields.ts';
 import { type Api, roles, route } from '../../platform/api/routes.ts';
-import { countAttempt, forgetAttempts } from '../../platform/attempts.ts';
+import { countAttempt, forgetAttempts, networkOf } from '../../platform/attempts.ts';
 import { audit } from '../../platform/audit.ts';
+import { audited } from '../../platform/audited.ts';
 import type { Tables } from '../../platform/database/tables.ts';
-import { type Refusal, refuse } from '../../platform/refusal.ts';
+import { invalidRequest, type Refusal, refuse } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { username } from './create-operator.ts';
 import { hashPassword, passwordMatches, stepOfCode, totpOf } from './credentials.ts';
+import { requireStrongPassword } from './require-strong-password.ts';
 import { openOperatorSession } from './sessions.ts';
 
 const SESSION_SECONDS = 12 * 3_600;
@@ -31,10 +33,14 @@ function wrongCredentials(): Refusal {
   });
 }
 
-export function authRoutes(api: Api, { db, clock, keys, tokens }: Services): void {
+export function authRoutes(api: Api, services: Services): void {
+  const { db, clock, keys, tokens } = services;
+
   /** The tighter limit is for each address, so that a stranger cannot easily lock an operator out. */
   async function attempt(name: string, address: string): Promise<Operator | undefined> {
-    await countAttempt(db, { key: `operator ${name} ${address}`, most: 10, minutes: 15 }, clock.now());
+    // Each try costs a slow hash, whatever name it is made under.
+    await countAttempt(db, { key: `operators from ${networkOf(address)}`, most: 300, minutes: 15 }, clock.now());
+    await countAttempt(db, { key: `operator ${name} ${networkOf(address)}`, most: 10, minutes: 15 }, clock.now());
     await countAttempt(db, { key: `operator ${name}`, most: 100, minutes: 15 }, clock.now());
     return db
       .selectFrom('operators')
@@ -77,7 +83,7 @@ export function authRoutes(api: Api, { db, clock, keys, tokens }: Services): voi
       .where((where) => where(where.fn.coalesce('totp_step', where.lit(0)), '<', totp_step))
       .returning('id')
       .executeTakeFirstOrThrow(wrongCredentials);
-    await forgetAttempts(db, `operator ${operator.username} ${address}`, `operator ${operator.username}`);
+    await forgetAttempts(db, `operator ${operator.username} ${networkOf(address)}`, `operator ${operator.username}`);
     await audit(db, { operatorId: operator.id, action: 'operators.signIn', after: { address } }, now);
     return { token: tokens.operator.issue(await openOperatorSession(db, operator.id, now), SESSION_SECONDS) };
   }
@@ -113,11 +119,41 @@ export function authRoutes(api: Api, { db, clock, keys, tokens }: Services): voi
       body: invitation.extend({ password: newPassword, code: typed(parseCode) }),
       response: signedIn,
     }),
-    async ({ body, ip }) =>
-      signIn(await invited(body, ip), body.code, ip, {
-        password_hash: await hashPassword(body.password),
-        setup_hash: null,
-      }),
+    async ({ body, ip }) => {
+      const operator = await invited(body, ip);
+      await requireStrongPassword(body.password, operator);
+      return signIn(operator, body.code, ip, { password_hash: await hashPassword(body.password), setup_hash: null });
+    },
+  );
+
+  api.put(
+    '/operator/me/password',
+    route(roles, 'Change my password, which ends my other sessions', {
+      body: z.object({ currentPassword: secret, password: newPassword }),
+      response: done,
+    }),
+    async ({ operator: { id, sessionId }, body }) => {
+      await countAttempt(db, { key: `password ${id}`, most: 10, minutes: 15 }, clock.now());
+      const operator = await db.selectFrom('operators').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+      if (!(await passwordMatches(body.currentPassword, operator.password_hash)))
+        throw invalidRequest('currentPassword', {
+          en: 'That is not your current password.',
+          fa: 'گذرواژهٔ کنونی نادرست است.',
+        });
+      await requireStrongPassword(body.password, operator);
+      const password_hash = await hashPassword(body.password);
+      return audited(services, operator, 'operators.changePassword', async (trx, now) => {
+        await trx.updateTable('operators').set({ password_hash }).where('id', '=', id).execute();
+        await trx
+          .updateTable('operator_sessions')
+          .set({ revoked_at: now })
+          .where('operator_id', '=', id)
+          .where('id', '<>', sessionId)
+          .where('revoked_at', 'is', null)
+          .execute();
+        return { subjectId: id };
+      });
+    },
   );
 
   api.get(

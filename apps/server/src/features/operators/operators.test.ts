@@ -61,3 +61,23 @@ test('a money setting is validated, waits for approval, and keeps its history', 
     'setting_fixed',
   );
 });
+
+test('changing a password takes the old one, refuses a guessable one, and ends other sessions', async () => {
+  const credentials = () => server.visitor.post('/sandbox/operators/admin2/credentials');
+  const signIn = async (more) =>
+    server.visitor.send('POST', '/operator/auth/sign-in', { ...(await credentials()), ...more });
+  const [here, elsewhere] = [apiAt(server.url, (await signIn()).body), apiAt(server.url, (await signIn()).body)];
+  const change = async (password, currentPassword = 'sandbox-password') =>
+    (await here.send('PUT', '/operator/me/password', { currentPassword, password })).body;
+  const strong = 'انار چتر کوه ساعت';
+
+  expect((await change(strong, 'guess')).field).toBe('currentPassword');
+  for (const weak of ['password1234', 'qwertyuiop123', 'GoldSilver2027', 'admin2admin2', '111111111111'])
+    expect([weak, (await change(weak)).field]).toEqual([weak, 'password']);
+  expect(await change(strong)).toEqual({});
+  expect([
+    (await here.send('GET', '/operator/me')).status,
+    (await elsewhere.send('GET', '/operator/me')).status,
+  ]).toEqual([200, 401]);
+  expect([(await signIn()).status, (await signIn({ password: strong })).status]).toEqual([401, 200]);
+});

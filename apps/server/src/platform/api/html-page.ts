@@ -28,7 +28,7 @@ export function sendPage(reply: FastifyReply, { language, title, body, forwardTo
   return reply
     .header(
       'content-security-policy',
-      "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; frame-ancestors 'none'",
+      "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; base-uri 'none'; frame-ancestors 'none'",
     )
     .type('text/html; charset=utf-8')
     .send(page.text);
