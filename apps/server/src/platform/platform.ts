@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import { type Clock, openClock } from './clock.ts';
 import type { Config, Mode } from './config.ts';
-import { migrate } from './database/migrate.ts';
+import { hasTable, migrate } from './database/migrate.ts';
 import { type Database, openDatabase } from './database/open-database.ts';
 import type { Db, Migrations } from './database/tables.ts';
 import type { FileStore } from './files/file-store.ts';
@@ -30,8 +29,9 @@ export interface Platform extends PlatformParts {
 
 /** Play money and real money never meet. Checked before migrating too, so that the wrong program changes nothing. */
 async function refuseOtherMode(db: Db, mode: Mode): Promise<void> {
-  const { rows } = await sql`select from pg_class where oid = to_regclass('installation')`.execute(db);
-  const stamp = rows.length > 0 ? await db.selectFrom('installation').select('mode').executeTakeFirst() : undefined;
+  const stamp = (await hasTable(db, 'installation'))
+    ? await db.selectFrom('installation').select('mode').executeTakeFirst()
+    : undefined;
   if (stamp && stamp.mode !== mode) {
     throw new Error(`This database was created for ${stamp.mode} mode, and cannot be used in ${mode} mode.`);
   }

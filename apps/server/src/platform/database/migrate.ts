@@ -1,12 +1,24 @@
 import { sql } from 'kysely';
-import { type Migration, Migrator } from 'kysely/migration';
+import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator } from 'kysely/migration';
 import type { Db, Migrations } from './tables.ts';
+
+export async function hasTable(db: Db, name: string): Promise<boolean> {
+  return (await sql`select from pg_class where oid = to_regclass(${name})`.execute(db)).rows.length > 0;
+}
+
+/** The migrator first reads every column of every table, which takes a sixth of the sandbox's start. */
+async function isCurrent(db: Db, names: string[]): Promise<boolean> {
+  if (!(await hasTable(db, DEFAULT_MIGRATION_TABLE))) return false;
+  const { rows } = await sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);
+  return rows.length === names.length && rows.every(({ name }) => names.includes(name));
+}
 
 /**
  * Safe from several processes at once: the migrator takes a lock, and a failure rolls everything back.
  * A step has no time limit, since an index on a large table can take longer than any request may.
  */
 export async function migrate(db: Db, migrations: Migrations): Promise<string[]> {
+  if (await isCurrent(db, Object.keys(migrations))) return [];
   const steps = Object.entries(migrations).map(([name, text]): [string, Migration] => [
     name,
     { up: async (trx) => void (await sql.raw(`set local statement_timeout = 0; ${text}`).execute(trx)) },
