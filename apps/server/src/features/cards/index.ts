@@ -6,7 +6,7 @@ import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
 export { addCard } from './add-card.ts';
-export { cardNumberOf, loadUsableCard } from './read-cards.ts';
+export { cardNumberOf, loadUsableCard, loadUsableCards, type UsableCard } from './read-cards.ts';
 export type { Card } from './tables.ts';
 
 export const cards: Feature = {

@@ -1,5 +1,6 @@
 import type { Language } from '@goldsilver/domain/format';
 import { bankOfCard, bankOfSheba } from '@goldsilver/domain/identifiers';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { wire } from '../../platform/api/fields.ts';
 import type { Db } from '../../platform/database/tables.ts';
@@ -53,15 +54,25 @@ export function findCard(db: Db, userId: string, id: string): Promise<Card | und
   return db.selectFrom('bank_cards').selectAll().where('id', '=', id).where('user_id', '=', userId).executeTakeFirst();
 }
 
-/** The card, if money may move through it. */
+/** A customer's card, if money may move through it. */
+export type UsableCard = (userId: string, id: string) => Card | Refusal;
+
+export async function loadUsableCards(db: Db, ids: string[]): Promise<UsableCard> {
+  const { rows } = await sql<Card>`select * from bank_cards where id = any(${ids})`.execute(db);
+  const cards = new Map(rows.map((card) => [card.id, card]));
+  return (userId, id) => {
+    const card = cards.get(id);
+    if (card?.user_id !== userId) return notFound();
+    if (card.state === 'verified' && !card.removed_at) return card;
+    return refuse(422, 'card_not_verified', {
+      en: 'Money moves only through a verified card in your own name.',
+      fa: 'واریز و برداشت فقط با کارت تأییدشده و به نام خودتان انجام می‌شود.',
+    });
+  };
+}
+
 export async function loadUsableCard(db: Db, userId: string, id: string): Promise<Card | Refusal> {
-  const card = await findCard(db, userId, id);
-  if (!card) return notFound();
-  if (card.state === 'verified' && !card.removed_at) return card;
-  return refuse(422, 'card_not_verified', {
-    en: 'Money moves only through a verified card in your own name.',
-    fa: 'واریز و برداشت فقط با کارت تأییدشده و به نام خودتان انجام می‌شود.',
-  });
+  return (await loadUsableCards(db, [id]))(userId, id);
 }
 
 export function cardNumberOf(keys: Keyring, card: Card): string {

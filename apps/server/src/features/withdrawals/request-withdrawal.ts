@@ -1,5 +1,6 @@
 import { formatDateTime, formatRial } from '@goldsilver/domain/format';
 import { nextCycle } from '@goldsilver/domain/paya';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { defineCommand, type Moment, outsideLimits } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
@@ -7,8 +8,8 @@ import { getOwned } from '../../platform/api/own-routes.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { alreadyDecided, Refusal } from '../../platform/refusal.ts';
 import { loadWorkingDays } from '../calendar/index.ts';
-import { type Card, loadUsableCard } from '../cards/index.ts';
-import { getUser, type User } from '../identity/index.ts';
+import { loadUsableCards, type UsableCard } from '../cards/index.ts';
+import type { User } from '../identity/index.ts';
 import { loadServiceHalt } from '../prices/index.ts';
 import { cutOffMinutes, cycles, maximumWithdrawal, minimumWithdrawal } from './settings.ts';
 import type { Withdrawal } from './tables.ts';
@@ -26,28 +27,28 @@ export async function loadNextCycle(db: Db, { now, settings }: Moment): Promise<
 
 export const requestWithdrawal = defineCommand<
   z.output<typeof withdrawalRequest>,
-  { halted?: Refusal; cycleAt: Date; payees: Map<object, [Card | Refusal, User]> },
+  { halted?: Refusal; cycleAt: Date; usableCard: UsableCard; payees: Map<string, string | null> },
   WithdrawalView
 >({
   name: 'withdrawals.request',
   guard: 'send',
   // When people are afraid, they all ask for their money at once.
-  batchSize: 100,
+  batchSize: 500,
   async load(db, calls, moment) {
-    const [halted, cycleAt, payees] = await Promise.all([
+    const userIds = calls.map(({ userId }) => userId);
+    const [halted, cycleAt, usableCard, { rows }] = await Promise.all([
       loadServiceHalt(db, 'withdrawals'),
       loadNextCycle(db, moment),
-      Promise.all(
-        calls.map(
-          async ({ input, userId }) =>
-            [input, await Promise.all([loadUsableCard(db, userId, input.cardId), getUser(db, userId)])] as const,
-        ),
+      loadUsableCards(
+        db,
+        calls.map(({ input }) => input.cardId),
       ),
+      sql<Pick<User, 'id' | 'full_name'>>`select id, full_name from users where id = any(${userIds})`.execute(db),
     ]);
-    return { halted, cycleAt, payees: new Map(payees) };
+    return { halted, cycleAt, usableCard, payees: new Map(rows.map(({ id, full_name }) => [id, full_name])) };
   },
-  decide(request, { userId, loaded: { halted, cycleAt, payees }, changes, settings, now }) {
-    const [{ amountRial }, [card, user]] = [request, payees.get(request) as [Card | Refusal, User]];
+  decide({ amountRial, cardId }, { userId, loaded: { halted, cycleAt, usableCard, payees }, changes, settings, now }) {
+    const card = usableCard(userId, cardId);
     if (card instanceof Refusal) return card;
     const refusal =
       halted ??
@@ -60,7 +61,7 @@ export const requestWithdrawal = defineCommand<
       ...shared,
       state: 'queued',
       iban: card.iban,
-      payee: user.full_name ?? '',
+      payee: payees.get(userId) ?? '',
       cycle_at: cycleAt,
       batch_id: null,
       note: null,
