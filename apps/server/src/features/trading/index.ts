@@ -17,4 +17,5 @@ export const trading: Feature = {
   jobs: [fillCrossedOrders],
   settings: Object.values(settings),
 };
+export type { OrderView } from './order-view.ts';
 export { isOpen } from './tables.ts';
