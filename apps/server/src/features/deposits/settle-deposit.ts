@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@goldsilver/domain/calendar';
 import { formatRial } from '@goldsilver/domain/format';
+import pMap from 'p-map';
 import { defineCommand, line, systemCaller } from '../../ledger/index.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/jobs.ts';
@@ -142,11 +143,11 @@ export const sweepDeposits: Job<Services> = {
       .where('problem', 'is', null)
       .orderBy('id', 'desc')
       .execute();
-    const worker = async (): Promise<void> => {
-      for (let deposit = open.shift(); deposit; deposit = open.shift()) {
-        await settleDeposit(services, deposit).catch((err) => services.log.warn({ err }, 'a deposit is still unknown'));
-      }
-    };
-    await Promise.all(Array.from({ length: AT_ONCE }, worker));
+    await pMap(
+      open,
+      (deposit) =>
+        settleDeposit(services, deposit).catch((err) => services.log.warn({ err }, 'a deposit is still unknown')),
+      { concurrency: AT_ONCE },
+    );
   },
 };
