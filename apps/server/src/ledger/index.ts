@@ -1,5 +1,4 @@
 export {
-  type Account,
   type Asset,
   customerAccounts,
   type DealerAccount,
@@ -11,23 +10,20 @@ export { outsideLimits } from './amount-limits.ts';
 export { type Balances, type Holding, lockCustomer, openAccounts, readBalances, readTotals } from './balances.ts';
 export { customerCaller, operatorCaller, systemCaller } from './callers.ts';
 export type { Changes } from './changes.ts';
-export { type BooksReport, type BooksRules, checkBooks } from './check-books.ts';
+export { type BooksRules, checkBooks } from './check-books.ts';
 export {
   type Authorise,
-  type Call,
   type Caller,
-  type Command,
   type CustomerCaller,
   type Decision,
   defineCommand,
-  type Gate,
   type Guard,
   loadNothing,
   type Moment,
 } from './command.ts';
 export { inParts } from './in-parts.ts';
 export { type EntryKind, entryNames, transactionNames } from './names.ts';
-export { belowMinimum, insufficientFunds, insufficientMetal, requestIdReused, vaultShort } from './refusals.ts';
+export { belowMinimum, requestIdReused } from './refusals.ts';
 export { fromStored } from './requests.ts';
 export { resolveRequest } from './resolve-request.ts';
 export { createRunner, LONGEST_COMMIT_MS, type Runner } from './runner.ts';
@@ -36,7 +32,6 @@ export {
   ledgerMigrations,
   type TransactionRow,
   type TransactionStatus,
-  type TransactionType,
   transactionStatuses,
   transactionTypes,
 } from './tables.ts';

@@ -9,7 +9,7 @@ import { fingerprintOf } from './requests.ts';
 import { BUSY, runBatch } from './run-batch.ts';
 
 /** Calls of one command that may wait. Past it the refusal is immediate, which bounds memory. */
-export const MAX_WAITING = 10_000;
+const MAX_WAITING = 10_000;
 /** The runner's time-outs end any batch within this long of the time on its rows, so older ids can gain no neighbours. */
 export const LONGEST_COMMIT_MS = 90_000;
 const MAX_WAIT_MS = 10_000;

@@ -3,7 +3,7 @@ import type { Feature } from '../feature.ts';
 import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
-export { type IsWorkingDay, loadWorkingDays } from './working-days.ts';
+export { loadWorkingDays } from './working-days.ts';
 
 const WARNING_DAYS = 60;
 

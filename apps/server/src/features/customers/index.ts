@@ -1,26 +1,11 @@
 import type { Feature } from '../feature.ts';
 import { balanceAdjustment } from './adjust-balance.ts';
 import { routes } from './routes.ts';
-
-declare module '../../platform/database/tables.ts' {
-  interface Tables {
-    customer_notes: { id: string; user_id: string; operator_id: string; text: string; at: Date };
-  }
-}
+import { migrations } from './tables.ts';
 
 export const customers: Feature = {
   name: 'customers',
   routes,
   approvals: [balanceAdjustment],
-  migrations: {
-    '0160_customers': `
-      create table customer_notes (
-        id uuid primary key,
-        user_id uuid not null references users,
-        operator_id uuid not null references operators,
-        text text not null,
-        at timestamptz not null
-      );
-      create index on customer_notes (user_id, id);`,
-  },
+  migrations,
 };

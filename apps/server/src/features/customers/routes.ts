@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { operatorCaller, transactionNames } from '../../ledger/index.ts';
+import { operatorCaller } from '../../ledger/index.ts';
 import { done, field, idParams, reasonBody, wire } from '../../platform/api/fields.ts';
 import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
@@ -11,7 +11,7 @@ import type { Services } from '../feature.ts';
 import { freezeAccount, getUser, kycStates } from '../identity/index.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
 import { portfolioSchema, readPortfolio } from '../portfolio/index.ts';
-import { isOpen } from '../trading/index.ts';
+import { activityRoutes } from './activity-routes.ts';
 import { adjustmentRequest, balanceAdjustment } from './adjust-balance.ts';
 import { matchingCustomers } from './search.ts';
 
@@ -139,43 +139,5 @@ export function routes(api: Api, services: Services): void {
     },
   );
 
-  listRoute(api, services, {
-    url: '/operator/transactions',
-    roles,
-    summary: "Customers' History",
-    columns: {
-      tracking: column.tracking,
-      type: column.choice('Type', 'نوع', transactionNames),
-      amountRial: column.amount,
-      metal: column.metal,
-      grams: column.weight,
-      price: column.rial('Price', 'قیمت'),
-      status: column.state({
-        pending: { en: 'Pending', fa: 'در انتظار' },
-        settled: { en: 'Completed', fa: 'انجام‌شده' },
-        failed: { en: 'Not completed', fa: 'انجام‌نشده' },
-      }),
-      createdAt: column.time,
-      customerId: column.hidden,
-    },
-    source: () =>
-      sql`select id, id as tracking, type, amount_rial as "amountRial", metal, milligrams as grams, price, status, created_at as "createdAt", user_id as "customerId" from transactions`,
-  });
-
-  listRoute(api, services, {
-    url: '/operator/orders',
-    roles,
-    summary: 'Open orders',
-    columns: {
-      tracking: column.tracking,
-      side: column.choice('Side', 'سمت', { buy: transactionNames.buy, sell: transactionNames.sell }),
-      metal: column.metal,
-      grams: column.weight,
-      price: column.rial('Price', 'قیمت'),
-      createdAt: column.time,
-      customerId: column.hidden,
-    },
-    source: () =>
-      sql`select id, id as tracking, side, metal, milligrams - filled_milligrams as grams, coalesce(limit_price, stop_price) as price, created_at as "createdAt", user_id as "customerId" from orders where ${isOpen}`,
-  });
+  activityRoutes(api, services);
 }

@@ -11,7 +11,7 @@ export { pinUse, resetPinsUnder } from './key-uses.ts';
 export { hashPin, noWrongPins } from './pin.ts';
 export { newSecret, openSession, requireSession, revokeSessions, trustDevice } from './sessions.ts';
 export { codesPerAddress, codesPerDay } from './settings.ts';
-export { type KycState, kycStates, type User } from './tables.ts';
+export { kycStates, type User } from './tables.ts';
 export { createUser, findUserByPhone, freezeAccount, getUser, holdUntil, nameKeys, updateUser } from './users.ts';
 
 export const identity: Feature = {

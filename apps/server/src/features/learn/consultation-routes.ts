@@ -1,19 +1,15 @@
 import { tehranTime } from '@goldsilver/domain/calendar';
-import { formatDateTime } from '@goldsilver/domain/format';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { lockCustomer } from '../../ledger/index.ts';
 import { done, field, idParams, wire } from '../../platform/api/fields.ts';
 import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { getOwned, ownRoutes } from '../../platform/api/own-routes.ts';
 import { type Api, route } from '../../platform/api/routes.ts';
 import { audited } from '../../platform/audited.ts';
-import type { Db } from '../../platform/database/tables.ts';
-import { firstIdAt, newId } from '../../platform/ids.ts';
-import { notify } from '../../platform/outbox.ts';
-import { alreadyDecided, notFound, type Refusal, refuse } from '../../platform/refusal.ts';
+import { alreadyDecided } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
+import { addSlots, book, closeSlot } from './slots.ts';
 import { type Consultation, consultationStates } from './tables.ts';
 
 const SLOTS_SHOWN = 60;
@@ -26,50 +22,6 @@ const view = ({ id, slot_at, state }: Consultation): z.infer<typeof consultation
   state,
   slotAt: slot_at.toISOString(),
 });
-const slotTaken = (): Refusal =>
-  refuse(422, 'slot_taken', {
-    en: 'That time is no longer free. Choose another.',
-    fa: 'این زمان دیگر آزاد نیست. زمان دیگری انتخاب کنید.',
-  });
-
-/** A slot's id is made from its time, so that the operators' list runs in the order of the day. */
-export async function addSlots(db: Db, times: Date[]): Promise<void> {
-  await db
-    .insertInto('consultation_slots')
-    .values(times.map((at) => ({ id: firstIdAt(at), at })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
-
-/** The unique index is what keeps a slot from being booked twice. */
-async function book(trx: Db, userId: string, slotAt: Date, now: Date): Promise<Consultation> {
-  await lockCustomer(trx, userId);
-  const held = await trx
-    .selectFrom('consultations')
-    .select('id')
-    .where('user_id', '=', userId)
-    .where('state', '=', 'booked')
-    .where('slot_at', '>', now)
-    .executeTakeFirst();
-  if (held)
-    throw refuse(422, 'already_booked', {
-      en: 'You already have a consultation. Cancel it to choose another time.',
-      fa: 'یک نوبت مشاوره دارید. برای انتخاب زمان دیگر، آن را لغو کنید.',
-    });
-  await trx
-    .selectFrom('consultation_slots')
-    .select('id')
-    .where('at', '=', slotAt)
-    .where('at', '>', now)
-    .forShare()
-    .executeTakeFirstOrThrow(slotTaken);
-  return trx
-    .insertInto('consultations')
-    .values({ id: newId(now), user_id: userId, slot_at: slotAt, state: 'booked' })
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirstOrThrow(slotTaken);
-}
 
 export function consultationRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
@@ -173,40 +125,8 @@ export function consultationRoutes(api: Api, services: Services): void {
     }),
     ({ params, body, operator }) =>
       audited(services, operator, 'learn.closeSlot', async (trx, now) => {
-        const { at } = await trx
-          .selectFrom('consultation_slots')
-          .select('at')
-          .where('id', '=', params.id)
-          .forUpdate()
-          .executeTakeFirstOrThrow(notFound);
-        const booking = await trx
-          .updateTable('consultations')
-          .set(body)
-          .where('slot_at', '=', at)
-          .where('state', '=', 'booked')
-          .returning('user_id')
-          .executeTakeFirst();
-        if (body.state === 'cancelled')
-          await trx.deleteFrom('consultation_slots').where('id', '=', params.id).execute();
-        if (body.state === 'cancelled' && booking) {
-          const text = {
-            en: `We cannot keep ${formatDateTime(at, 'en')}. Please choose another time.`,
-            fa: `نوبت ${formatDateTime(at, 'fa')} برگزار نمی‌شود. لطفاً زمان دیگری انتخاب کنید.`,
-          };
-          await notify(
-            trx,
-            {
-              userId: booking.user_id,
-              kind: 'learn',
-              title: { en: 'Consultation cancelled', fa: 'نوبت مشاوره لغو شد' },
-              body: text,
-              link: '/consultation',
-              sms: true,
-            },
-            now,
-          );
-        }
-        return { subjectId: booking?.user_id, after: { at, ...body } };
+        const { at, userId } = await closeSlot(trx, params.id, body.state, now);
+        return { subjectId: userId, after: { at, ...body } };
       }),
   );
 }

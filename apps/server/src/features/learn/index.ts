@@ -3,7 +3,7 @@ import { articleRoutes } from './article-routes.ts';
 import { consultationRoutes } from './consultation-routes.ts';
 import { migrations } from './tables.ts';
 
-export { addSlots } from './consultation-routes.ts';
+export { addSlots } from './slots.ts';
 
 export const learn: Feature = {
   name: 'learn',

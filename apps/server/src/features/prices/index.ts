@@ -11,9 +11,9 @@ import { migrations } from './tables.ts';
 export { DAILY, readCandles, rollUp, storeCandles } from './candles.ts';
 export { type CountClosedTrade, loadClosedMarketCaps } from './closed-market.ts';
 export { checkHistory, type HistoryRow, historyColumns, metalColumn, storeHistory } from './import-history.ts';
-export { isStale, loadMarket, loadServiceHalt, type Market, tradablePrice } from './market.ts';
+export { loadMarket, loadServiceHalt, type Market, tradablePrice } from './market.ts';
 export { sourceOf } from './poll-feeds.ts';
-export { offerPrice, PRICES_CHANGED } from './publish-price.ts';
+export { offerPrice } from './publish-price.ts';
 
 export const prices: Feature = {
   name: 'prices',
