@@ -3,8 +3,10 @@ import { AppShell, Badge, Burger, Button, Group, NavLink, ScrollArea, Text } fro
 import { useDisclosure } from '@mantine/hooks';
 import { Link, Outlet } from '@tanstack/react-router';
 import type { ReactNode } from 'react';
-import { api, forgetSession, POLL_MS, useGet, useSession } from '~/api/client';
+import { POLL_MS, useGet, useSession } from '~/api/client';
+import { ChangePassword } from '~/features/operators/change-password';
 import { SignInPage } from '~/features/operators/sign-in-page';
+import { signOut, useIdleSignOut } from '~/features/operators/sign-out';
 import { useHasRole } from '~/features/operators/use-role';
 import { useFormat } from '~/ui';
 import { DisplayTools } from './display-tools';
@@ -73,17 +75,16 @@ function Desk(): ReactNode {
             {useGet('/operator/me').data?.name}
           </Text>
           <DisplayTools />
-          <Button
-            size="xs"
-            onClick={() => api.post('/operator/sign-out').finally(forgetSession)}
-            data-testid="sign-out"
-          >{t`Sign out`}</Button>
+          <Button size="xs" onClick={signOut} data-testid="sign-out">{t`Sign out`}</Button>
         </Group>
       </AppShell.Header>
       <AppShell.Navbar className="sidebar" bg="var(--plate)" p="xs" withBorder={false}>
         <Text fw={700} size="lg" c="gold.5" px="sm">{t`Gold & Silver`}</Text>
         <AppShell.Section grow component={ScrollArea}>
           <Sidebar onPick={close} />
+          <Group p="sm">
+            <ChangePassword />
+          </Group>
         </AppShell.Section>
       </AppShell.Navbar>
       <AppShell.Main>
@@ -94,5 +95,6 @@ function Desk(): ReactNode {
 }
 
 export function Shell(): ReactNode {
+  useIdleSignOut();
   return useSession(({ token }) => token) ? <Desk /> : <SignInPage />;
 }

@@ -79,6 +79,15 @@ export function CustomerPage(): ReactNode {
           }
         />
       )}
+      {hasRole('compliance', 'support') && (
+        <Action
+          testId="sign-out-devices"
+          label={t`Sign out all devices`}
+          question={t`Each device will need an SMS code and the PIN again.`}
+          fields={{ reason }}
+          send={(body) => api.post('/operator/customers/{id}/sign-out', { path, body })}
+        />
+      )}
       {hasRole('compliance', 'support') && !query.data?.frozen && (
         <Action
           testId="freeze"
