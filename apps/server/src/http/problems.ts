@@ -9,7 +9,7 @@ export const MAX_JSON_BYTES = 64 * 1_024;
 
 const SHUT_OUT = [401, 403, 429];
 
-const unreadable: Text = { en: 'The request could not be read.', fa: 'درخواست خوانا نیست.' };
+const unreadable: Text = { en: 'The request could not be read.', fa: 'قالب درخواست نادرست است.' };
 
 function toRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;

@@ -34,7 +34,7 @@ const creditDeposit = defineCommand<{ id: string; userId: string; receipt: strin
     changes.conclude(id, 'settled');
     const body = {
       en: `${formatRial(amount_rial, 'en')} is in your wallet.`,
-      fa: `${formatRial(amount_rial, 'fa')} به کیف پول شما نشست.`,
+      fa: `${formatRial(amount_rial, 'fa')} به کیف پول شما واریز شد.`,
     };
     changes.notify({
       userId,

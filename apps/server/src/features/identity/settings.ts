@@ -31,7 +31,7 @@ export const codeTries = setting.integer(
   'identity.codeTries',
   {
     en: 'Codes sent, and codes tried, for a number in 15 minutes',
-    fa: 'سقف ارسال و آزمودن کد برای هر شماره در ۱۵ دقیقه',
+    fa: 'سقف ارسال و بررسی کد برای هر شماره در ۱۵ دقیقه',
   },
   5,
   { min: 1, max: 10 },

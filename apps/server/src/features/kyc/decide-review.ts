@@ -79,7 +79,7 @@ async function restoreAccount(trx: Db, review: Review, moment: Moment): Promise<
     if (asker.kyc_state === 'verified')
       throw refuse(422, 'already_verified', {
         en: 'The new number has a verified account of its own.',
-        fa: 'شمارهٔ تازه خودش حساب تأییدشده دارد.',
+        fa: 'با شمارهٔ تازه پیش‌تر حساب دیگری تأیید شده است.',
       });
     await updateUser(trx, asker.id, { phone: `retired ${asker.id}` });
     await revokeSessions(trx, { user_id: asker.id }, now);
@@ -87,7 +87,7 @@ async function restoreAccount(trx: Db, review: Review, moment: Moment): Promise<
   }
   const body = {
     en: `Use your new PIN from now on. Outflows wait until ${formatDateTime(hold_until, 'en')}.`,
-    fa: `از این پس رمز تازه را به کار ببرید. خروج دارایی تا ${formatDateTime(hold_until, 'fa')} متوقف است.`,
+    fa: `از این پس با رمز تازه وارد شوید. خروج دارایی تا ${formatDateTime(hold_until, 'fa')} متوقف است.`,
   };
   await notify(
     trx,

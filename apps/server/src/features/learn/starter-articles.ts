@@ -20,11 +20,11 @@ export const starterArticles: { title: Text; body: Text; video?: string }[] = [
     title: { en: 'Ordering at your own price', fa: 'سفارش با قیمت دلخواه' },
     body: {
       en: 'A limit order waits until the market reaches the price that you set, then fills at that price or a better one. It may never fill.\n\nWhile it waits, its money or metal is set aside. You can cancel at any time, free. A stop-loss is different: it sells when the price falls to your figure, and in a sharp fall it can fill below it.',
-      fa: 'این سفارش صبر می‌کند تا بازار به قیمت شما برسد و با همان قیمت یا بهتر انجام می‌شود. ممکن است هرگز انجام نشود.\n\nتا آن زمان، مبلغ یا وزن سفارش کنار گذاشته می‌شود و لغو آن همیشه رایگان است. حد ضرر فرق دارد: با افت قیمت تا عدد شما می‌فروشد و در ریزش تند ممکن است پایین‌تر از آن انجام شود.',
+      fa: 'این سفارش باز می‌ماند تا بازار به قیمت شما برسد و با همان قیمت یا بهتر انجام می‌شود. ممکن است هرگز انجام نشود.\n\nتا آن زمان، مبلغ یا وزن سفارش مسدود می‌ماند و لغو آن همیشه رایگان است. حد ضرر فرق دارد: با افت قیمت تا عدد شما می‌فروشد و در ریزش تند ممکن است پایین‌تر از آن انجام شود.',
     },
   },
   {
-    title: { en: 'When a withdrawal arrives', fa: 'برداشت کی به حسابم می‌نشیند؟' },
+    title: { en: 'When a withdrawal arrives', fa: 'برداشت چه زمانی به حسابم واریز می‌شود؟' },
     body: {
       en: "Withdrawals travel by Paya, the banks' batch system, which runs a few times on each working day. Before you confirm, the app shows the cycle that yours will join.\n\nOne asked for on a Thursday evening or a holiday waits for the next working day. You can cancel until it goes to the bank. If the bank returns it, the whole amount goes back to your wallet.",
       fa: 'برداشت‌ها با سامانهٔ پایا فرستاده می‌شود که در هر روز کاری چند چرخه دارد. پیش از تأیید، چرخهٔ برداشت خود را می‌بینید.\n\nدرخواستِ پنجشنبه‌شب یا روز تعطیل به روز کاری بعد می‌رسد. تا پیش از ارسال به بانک می‌توانید آن را لغو کنید. اگر بانک آن را برگرداند، همهٔ مبلغ به کیف پول شما بازمی‌گردد.',
@@ -41,7 +41,7 @@ export const starterArticles: { title: Text; body: Text; video?: string }[] = [
     title: { en: 'Taking delivery', fa: 'تحویل فیزیکی' },
     body: {
       en: "You can have your metal sent to you once you hold the minimum, which the app shows with the fee. Metal travels as standard bars, so whatever does not fit a bar stays in your account.\n\nThe app lists each bar's serial number, and gives you a hand-over code. Tell the courier that code only when the parcel is in your hands.",
-      fa: 'با داشتن حداقل موجودی، که همراه هزینهٔ ارسال در برنامه آمده است، می‌توانید دارایی خود را تحویل بگیرید. ارسال به شکل شمش استاندارد است و هرچه در شمش نگنجد در حساب شما می‌ماند.\n\nشمارهٔ سریال هر شمش و یک کد تحویل را در برنامه می‌بینید. این کد را فقط وقتی به مأمور بگویید که بسته در دست شماست.',
+      fa: 'با داشتن حداقل موجودی، که همراه هزینهٔ ارسال در برنامه آمده است، می‌توانید دارایی خود را تحویل بگیرید. ارسال به شکل شمش استاندارد است و باقی‌ماندهٔ وزن در حساب شما می‌ماند.\n\nشمارهٔ سریال هر شمش و یک کد تحویل را در برنامه می‌بینید. این کد را فقط پس از دریافت بسته به مأمور ارسال بگویید.',
     },
   },
   {

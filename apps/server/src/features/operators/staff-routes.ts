@@ -139,8 +139,8 @@ export function staffRoutes(api: Api, services: Services): void {
       operator: column.text('Operator', 'اپراتور'),
       action: column.code('Action', 'اقدام'),
       subject: column.code('Subject', 'موضوع'),
-      before: column.json('Before', 'پیش'),
-      after: column.json('After', 'پس'),
+      before: column.json('Before', 'پیش از تغییر'),
+      after: column.json('After', 'پس از تغییر'),
     },
     source: (q) => sql`select log.id, at, name as operator, action, subject_id as subject, before, after
       from audit_log log left join operators on operators.id = operator_id

@@ -24,7 +24,7 @@ export const prices: Feature = {
   queues: [
     {
       name: 'prices',
-      label: { en: 'Held prices', fa: 'قیمت‌های نگه‌داشته' },
+      label: { en: 'Held prices', fa: 'قیمت‌های در انتظار بررسی' },
       roles: ['finance'],
       measure: ({ db }) =>
         measureQueue(db, db.selectFrom('held_prices').select('at as since').where('state', '=', 'held')),

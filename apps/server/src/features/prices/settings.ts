@@ -59,7 +59,7 @@ export const frozenAfterMinutes = setting.integer(
   'prices.frozenAfterMinutes',
   {
     en: 'Minutes without a change after which a feed counts as frozen',
-    fa: 'مدت بی‌تغییری تا منجمد شمردن منبع (دقیقه)',
+    fa: 'مدت بی‌تغییری قیمت تا راکد شمردن منبع (دقیقه)',
   },
   30,
   { min: 1, max: 1_440 },

@@ -17,7 +17,7 @@ export const checkoutRequest = z.object({
     .max(50)
     .refine(
       (items) => new Set(items.map(({ productId }) => productId)).size === items.length,
-      saying({ en: 'List each product once.', fa: 'هر کالا را یک بار بیاورید.' }),
+      saying({ en: 'List each product once.', fa: 'هر کالا باید فقط یک بار در سفارش بیاید.' }),
     ),
   payWith: z.enum(['wallet', 'metal']),
   address: addressRequest,

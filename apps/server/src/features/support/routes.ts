@@ -71,7 +71,7 @@ export function routes(api: Api, services: Services): void {
       unread: column.count('Unread', 'نخوانده'),
       state: column.state({
         waiting: { en: 'Waiting', fa: 'در انتظار پاسخ' },
-        answered: { en: 'Answered', fa: 'پاسخ‌داده' },
+        answered: { en: 'Answered', fa: 'پاسخ‌داده‌شده' },
       }),
       customerId: column.hidden,
     },

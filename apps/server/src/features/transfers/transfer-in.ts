@@ -33,7 +33,7 @@ const creditTransfer = defineCommand<IncomingTransfer & { userId: string }, [boo
     if (credited)
       return refuse(422, 'already_credited', {
         en: 'That reference was already credited.',
-        fa: 'این شناسه پیش‌تر واریز شده است.',
+        fa: 'انتقالی با این شناسه پیش‌تر ثبت شده است.',
       });
     const price = market[metal]?.sell;
     const short = changes.vaultShortOf(metal, milligrams);

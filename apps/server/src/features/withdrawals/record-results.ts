@@ -26,7 +26,7 @@ function resultNotice({ id, user_id, amount_rial }: Withdrawal, result: Result):
       body: { en: `${en} was paid to your bank account.`, fa: `${fa} به حساب بانکی شما واریز شد.` },
     },
     returned: {
-      title: { en: 'Withdrawal returned', fa: 'برداشت برگشت خورد' },
+      title: { en: 'Withdrawal returned', fa: 'مبلغ برداشت به کیف پول برگشت' },
       body: {
         en: `The bank returned ${en}, and it is back in your wallet.`,
         fa: `بانک ${fa} را برگرداند و این مبلغ به کیف پول شما بازگشت.`,

@@ -71,7 +71,10 @@ export const field = {
       .max(maxLength)
       .refine(
         (text) => text.isWellFormed() && !/[^\P{Cc}\t\n\r]/u.test(text),
-        saying({ en: 'The text has a character that cannot be shown.', fa: 'متن نویسه‌ای دارد که نمایش‌دادنی نیست.' }),
+        saying({
+          en: 'The text has a character that cannot be shown.',
+          fa: 'متن شامل نویسه‌ای است که قابل نمایش نیست.',
+        }),
       ),
 };
 
