@@ -17,7 +17,8 @@ const generalOptions = {
 };
 
 // A lock is a lease, which its holder's pings renew. A frozen holder would otherwise stop that job on every server.
-const lockOptions = { lock_timeout: '60s', idle_session_timeout: '15s' };
+// A live holder is waited for, since the day's longest jobs take minutes on a large book.
+const lockOptions = { lock_timeout: '30min', idle_session_timeout: '15s' };
 
 const ledgerOptions = {
   // A batch's statements are prepared once, perhaps while tables are tiny. These keep that plan on the indexes.
