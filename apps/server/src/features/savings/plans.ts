@@ -1,4 +1,4 @@
-import { addDays, addJalaliMonths, type Day, daysBetween, tehranDay } from '@goldsilver/domain/calendar';
+import { addDays, addJalaliMonths, type Day, daysBetween, daysBetween, tehranDay } from '@goldsilver/domain/calendar';
 import { milligramsFor } from '@goldsilver/domain/money';
 import { z } from 'zod';
 import { belowMinimum, defineCommand } from '../../ledger/index.ts';
@@ -44,7 +44,8 @@ export function tooMany(): Refusal {
 
 /** Counted from the start, so that a plan begun on the 31st returns to it after a shorter month. */
 export function dayAfter({ every, starts_on }: Plan, day: Day): Day {
-  for (let period = 0; ; period++) {
+  const longestPeriod = every === 'week' ? 7 : 31;
+  for (let period = Math.max(0, Math.floor(daysBetween(starts_on, day) / longestPeriod)); ; period++) {
     const due = every === 'week' ? addDays(starts_on, 7 * period) : addJalaliMonths(starts_on, period);
     if (due > day) return due;
   }
