@@ -155,4 +155,8 @@ export const ledgerMigrations: Migrations = {
       answer text not null,
       primary key (actor_id, request_id)
     );`,
+  // For the console's filters. A trade matches neither, so it pays for neither.
+  '0200_history_filters': `
+    create index on transactions (type, id) where type not in ('buy', 'sell');
+    create index on transactions (status, id) where status <> 'settled';`,
 };

@@ -85,6 +85,7 @@ export const migrations: Migrations = {
       total_rial bigint not null
     );
     create index later_fills on trades (order_id) where id <> order_id;`,
+  '0201_open_orders': `create index newest_open_orders on orders (id) where status in ('open', 'partial');`,
 };
 
 export const books: BooksRules = {

@@ -37,7 +37,7 @@ export function payaRoutes(api: Api, services: Services): void {
       }),
     },
     source: () => sql`select id, serial, cycle_at as "cycleAt", row_count as "rowCount", total_rial as "totalRial",
-      case when id not in (select batch_id from withdrawals where state = 'sentToPaya') then 'closed' when handed_at is null then 'built' else 'handed' end as state
+      case when id not in (select distinct batch_id from withdrawals where state = 'sentToPaya') then 'closed' when handed_at is null then 'built' else 'handed' end as state
       from paya_batches where ${isSealed}`,
   });
 
