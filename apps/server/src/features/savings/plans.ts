@@ -1,4 +1,4 @@
-import { addDays, addJalaliMonths, type Day, daysBetween, daysBetween, tehranDay } from '@goldsilver/domain/calendar';
+import { addDays, addJalaliMonths, type Day, daysBetween, tehranDay } from '@goldsilver/domain/calendar';
 import { milligramsFor } from '@goldsilver/domain/money';
 import { z } from 'zod';
 import { belowMinimum, defineCommand } from '../../ledger/index.ts';
