@@ -42,6 +42,14 @@ test('serve names everything that is missing or malformed, and refuses a sandbox
   );
 });
 
+test('serve refuses to start without a key that the stored data needs', async () => {
+  const env = await liveEnv();
+  await cli(env, 'operator', 'first', 'Sample admin');
+  await expect(cli({ ...env, SECRET_KEYS: generateKey() }, 'serve')).rejects.toThrow(
+    `${env.SECRET_KEYS.split(':')[0]}, for operators' authenticators: 1`,
+  );
+});
+
 test('three processes migrate one empty database at once', async () => {
   const env = await liveEnv();
   const runs = await Promise.all([1, 2, 3].map(() => cli(env, 'migrate')));

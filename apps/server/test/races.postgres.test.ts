@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { address, apiAt, balances, order, tally, withId } from './api.ts';
+import { newPhone } from './people.ts';
 import { postgresUrl } from './use-server.ts';
 import { useTwoServers } from './use-two-servers.ts';
 
@@ -16,6 +17,14 @@ describe.runIf(postgresUrl)('two server processes on one PostgreSQL', () => {
       outcomes(await atOnce(200, (index) => on(index, trader).send('POST', '/orders', order('buy', { grams: '1' })))),
     ).toEqual({ ok: 1, insufficient_funds: 199 });
     expect(await balances(trader)).toMatchObject({ rial: '955000', gold: '1.000' });
+  });
+
+  test('codes sent and codes tried are counted for both together', async () => {
+    const phone = newPhone();
+    const thirty = (path, body) => atOnce(30, (index) => on(index).send('POST', path, body));
+    expect(outcomes(await thirty('/auth/otp', { phone }))).toEqual({ ok: 5, rate_limited: 25 });
+    const guesses = await thirty('/auth/verify', { phone: newPhone(), code: '111111' });
+    expect(outcomes(guesses)).toEqual({ wrong_code: 5, rate_limited: 25 });
   });
 
   test('ten copies of one request trade once', async () => {
