@@ -53,6 +53,7 @@ export function routes(api: Api, services: Services): void {
       createdAt: column.instant('Joined', 'عضویت'),
       customerId: column.hidden,
     },
+    searched: true,
     source: async (
       q,
     ) => sql`select id, id as "customerId", full_name as "fullName", phone, national_id as "nationalId", kyc_state as "kycState", created_at as "createdAt"

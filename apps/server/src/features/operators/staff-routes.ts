@@ -142,6 +142,7 @@ export function staffRoutes(api: Api, services: Services): void {
       before: column.json('Before', 'پیش از تغییر'),
       after: column.json('After', 'پس از تغییر'),
     },
+    searched: true,
     source: (q) => sql`select log.id, at, name as operator, action, subject_id as subject, before, after
       from audit_log log left join operators on operators.id = operator_id
       where ${q ? sql`action = ${q} or subject_id = ${q} or operator_id = (select id from operators where username = lower(${q}))` : true}`,

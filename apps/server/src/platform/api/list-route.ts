@@ -42,6 +42,8 @@ export interface OperatorList {
   columns: Record<string, Column>;
   /** A select with an `id` and a value for each column. `search` is the `q` parameter. */
   source(search: string | undefined): Expression<unknown> | Promise<Expression<unknown>>;
+  /** Whether `source` has a use for `search`. Only such a list offers `q`. */
+  searched?: boolean;
   /** False when ids are not made from the time, so that `from` and `to` mean nothing. */
   dated?: boolean;
   /** Rows that share an id are ordered and paged by this whole-number column too. */
@@ -76,7 +78,7 @@ export function listRoute(api: Api, { db, clock }: Platform, list: OperatorList)
   const querystring = pageQuery.extend({
     cursor: field.text(100).optional(),
     format: z.enum(tableFormats).optional(),
-    q: field.text(100).optional(),
+    ...(list.searched && { q: field.text(100).optional() }),
     ...(dated && { from: field.day.optional(), to: field.day.optional() }),
     ...(Object.fromEntries(filterable) as object),
   });
