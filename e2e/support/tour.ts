@@ -1,34 +1,6 @@
 import { address, order, type Sandbox, sampleBar, type Trader } from '../../apps/server/test/api.ts';
 import { identityForm, newPhone, signIn } from '../../apps/server/test/people.ts';
 
-export const consolePages = [
-  '',
-  'approvals',
-  'customers',
-  'kyc',
-  'cards',
-  'prices',
-  'deposits',
-  'withdrawals',
-  'paya',
-  'facilities',
-  'books',
-  'books?tab=journal',
-  'books?tab=close',
-  'vault',
-  'transfers',
-  'deliveries',
-  'store-orders',
-  'products',
-  'chat',
-  'slots',
-  'articles',
-  'settings',
-  'holidays',
-  'operators',
-  'audit',
-];
-
 /** A customer who has done one of everything, and the address of every screen. `scale` multiplies their savings. */
 export async function prepareTour(server: Sandbox, scale = 1): Promise<{ trader: Trader; screens: string[] }> {
   await server.visitor.post('/sandbox/prices/resume');
