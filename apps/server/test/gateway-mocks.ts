@@ -10,6 +10,8 @@ export interface MockPayment {
   declined?: boolean;
   verified?: boolean;
   reversed?: boolean;
+  /** SEP's thirty minutes for verifying have passed. */
+  tooLate?: boolean;
 }
 
 export const payments = new Map<string, MockPayment>();
@@ -24,7 +26,8 @@ function open(orderId: string, amount: number, restriction: string, token = newN
 
 function zarinpal({ path, body }: MockCall): unknown {
   const ok = (data: object) => ({ data: { code: 100, ...data }, errors: [] });
-  const error = (code: number) => ({ data: [], errors: { code, message: 'error', validations: [] } });
+  const error = (code: number) =>
+    Response.json({ data: [], errors: { code, message: 'error', validations: [] } }, { status: 422 });
   if (path.endsWith('request.json'))
     return body.currency === 'IRR'
       ? ok({
@@ -57,6 +60,8 @@ function sep({ path, body }: MockCall): unknown {
       : { status: -1, errorCode: 5 };
   const payment = find(({ paid }) => paid?.receipt === body.RefNum);
   if (!payment?.paid) return { ResultCode: -2, Success: false, TransactionDetail: null };
+  if (payment.reversed || payment.tooLate)
+    return { ResultCode: payment.reversed ? 5 : -6, Success: false, TransactionDetail: null };
   const ResultCode = payment.verified ? 2 : 0;
   Object.assign(payment, path.endsWith('ReverseTransaction') ? { reversed: true } : { verified: true });
   return {

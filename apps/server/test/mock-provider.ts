@@ -11,7 +11,10 @@ export interface MockCall {
   headers: IncomingHttpHeaders;
 }
 
-/** A provider on loopback. While `silent`, it does the work and then drops the answer. */
+/**
+ * A provider on loopback. While `silent`, it does the work and then drops the answer.
+ * `answer` gives JSON, a `Response` for another HTTP status, or undefined to leave the caller waiting.
+ */
 export function useMock(answer: (call: MockCall) => unknown) {
   const mock = { url: '', silent: false, calls: [] as MockCall[] };
   const server = createServer(async (request, response) => {
@@ -24,6 +27,7 @@ export function useMock(answer: (call: MockCall) => unknown) {
     mock.calls.push(call);
     const json = answer(call);
     if (mock.silent) response.destroy();
+    else if (json instanceof Response) response.writeHead(json.status).end(await json.text());
     else if (json !== undefined)
       response
         .setHeader('content-type', 'application/json')

@@ -7,8 +7,11 @@ const TOKEN_MINUTES = 20;
 const VERIFY_MINUTES = 30;
 const VERIFIED = [0, 2];
 const REVERSED = 5;
-/** Not found, too late, or reversed: this receipt holds no money, but it may be a forgery and the real one still to come. */
-const NO_MONEY = [-2, -6, REVERSED];
+/**
+ * Not found, or reversed: this receipt holds no money, but it may be a forgery and the real one still to come.
+ * "Too late" (-6) is not among them, since an earlier verify whose answer was lost may have taken the money.
+ */
+const NO_MONEY = [-2, REVERSED];
 
 const tokenAnswer = z.object({
   status: z.number(),

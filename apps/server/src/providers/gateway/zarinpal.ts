@@ -8,8 +8,8 @@ const fields = z.object({
   code: z.number(),
   authority: z.string().optional(),
   status: z.string().optional(),
-  ref_id: z.coerce.string().optional(),
-  card_pan: z.string().optional(),
+  ref_id: z.coerce.string().nullish(),
+  card_pan: z.string().nullish(),
 });
 /** Whichever of `data` and `errors` is unused is an empty array or object. */
 const answer = z.union([
@@ -43,10 +43,10 @@ export function zarinpal(options: Connection & { merchantId: string }): PaymentG
       const { status } = await call('inquiry', { authority });
       if (status === 'IN_BANK') return { state: 'open' };
       if (status === 'FAILED' || status === 'REVERSED') return { state: 'failed' };
-      const { code, ref_id, card_pan = '' } = await call('verify', { authority, amount: Number(amountRial) });
+      const { code, ref_id, card_pan } = await call('verify', { authority, amount: Number(amountRial) });
       if (code === WRONG_AMOUNT) return { state: 'wrong_amount' };
       if ((code !== 100 && code !== 101) || !ref_id) throw new Error(`ZarinPal answered verify with code ${code}`);
-      return { state: 'paid', receipt: ref_id, amountRial, maskedCard: card_pan };
+      return { state: 'paid', receipt: ref_id, amountRial, maskedCard: card_pan ?? '' };
     },
     reverse: async ({ token }) => (await call('reverse', { authority: token })).code === 100,
   };

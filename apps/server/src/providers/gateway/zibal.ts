@@ -11,12 +11,14 @@ const answer = z.object({
   cardNumber: z.string().nullish(),
 });
 const [WAITING, VERIFIED, PAID] = [-1, 1, 2];
+const ALREADY_VERIFIED = 201;
 
 export function zibal(options: Connection & { merchant: string }): PaymentGateway {
   async function call(step: string, json: object): Promise<z.infer<typeof answer>> {
     const found = await callProvider('Zibal', options, `/v1/${step}`, answer, {
       json: { merchant: options.merchant, ...json },
     });
+    if (step === 'verify' && found.result === ALREADY_VERIFIED) return call('inquiry', json);
     if (found.result !== 100) throw new Error(`Zibal answered ${step} with result ${found.result}`);
     return found;
   }

@@ -4,8 +4,21 @@ import { type Connection, callProvider } from '../call-provider.ts';
 import type { Ownership, OwnershipInquiry, Person } from './index.ts';
 
 /** Errors that are an answer about the person or the card. Any other is no answer. */
-const MISMATCH =
-  /\.not_valid$|^identity_info\.not_found$|^card\.(not_active|is_expired|registered_as_|black_listed|owner_not_authorized|account_number_not_valid)/;
+const MISMATCH = new Set([
+  'nationalCode.not_valid',
+  'mobileNumber.not_valid',
+  'birthDate.not_valid',
+  'iban.not_valid',
+  'identity_info.not_found',
+  'card.not_valid',
+  'card.not_active',
+  'card.is_expired',
+  'card.registered_as_lost',
+  'card.registered_as_stolen',
+  'card.black_listed',
+  'card.owner_not_authorized',
+  'card.account_number_not_valid',
+]);
 
 const answer = z
   .object({
@@ -36,7 +49,8 @@ export function jibit(
       const found = await callProvider('Jibit', options, `${path}?${new URLSearchParams(query)}`, answer, {
         headers: { authorization: `Bearer ${accessToken}` },
       });
-      if (found.code !== 'forbidden' || retried) return found;
+      if (!found.code || MISMATCH.has(found.code)) return found;
+      if (found.code !== 'forbidden' || retried) throw new Error(`Jibit answered with code ${found.code}`);
       accessToken = undefined;
       return await ask(path, query, true);
     } catch (error) {
@@ -48,7 +62,7 @@ export function jibit(
   async function match(query: Record<string, string>): Promise<Ownership> {
     const { matched, code = '' } = await ask('/v1/services/matching', query);
     if (matched) return 'match';
-    return matched === false || MISMATCH.test(code) ? 'mismatch' : 'unavailable';
+    return matched === false || MISMATCH.has(code) ? 'mismatch' : 'unavailable';
   }
 
   const born = ({ nationalId, birthDate }: Person): Record<string, string> => ({
