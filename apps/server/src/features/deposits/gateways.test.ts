@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { balances } from '../../../test/api.ts';
 import { gatewayMocks, pay, payments } from '../../../test/gateway-mocks.ts';
@@ -31,10 +32,10 @@ async function switchOn(...chosen) {
   for (const name of names) await server.setting(`deposits.${name}`, chosen.includes(name));
 }
 
-async function start(trader) {
+async function start(trader, amountRial = '50000000') {
   const payer = trader ?? (await server.trader());
   const card = await payer.post('/cards', { cardNumber: CARD });
-  const { id, redirectUrl } = await payer.post('/deposits', { amountRial: '50000000', cardId: card.id });
+  const { id, redirectUrl } = await payer.post('/deposits', { amountRial, cardId: card.id });
   return {
     id,
     redirectUrl,
@@ -101,6 +102,32 @@ describe.each(names)('%s', (name) => {
     expect(await state()).toBe('settled 50000000');
   });
 
+  test('a payment that was verified but could not be stored is credited by the sweep', async () => {
+    const { id, state } = await start();
+    const { db } = server.services;
+    pay(id, rightly);
+    await sql`alter table deposits add constraint outage check (status <> 'settled') not valid`.execute(db);
+    await callBack(name, id);
+    await sql`alter table deposits drop constraint outage`.execute(db);
+    expect([payments.get(id).verified, await state()]).toEqual([true, 'pending 0']);
+    await server.passSeconds(60);
+    expect(await state()).toBe('settled 50000000');
+  });
+
+  test('a callback repeated after the credit leaves one credit, and the deposit settled', async () => {
+    const { id, payer, state } = await start();
+    pay(id, rightly);
+    await callBack(name, id);
+    await callBack(name, id);
+    expect([await state(), (await payer.get('/transactions')).items.length]).toEqual(['settled 50000000', 1]);
+  });
+
+  test('a payment that the gateway still calls unpaid after a day is given up', async () => {
+    const { state } = await start();
+    await server.passSeconds(86_401);
+    expect(await state()).toBe('failed 0');
+  });
+
   test('a declined payment fails', async () => {
     const { id, state } = await start();
     payments.get(id).declined = true;
@@ -125,6 +152,77 @@ test("SEP's receipt funds one deposit only", async () => {
   await Promise.all([callBack('sep', first.id), callBack('sep', second.id, payments.get(first.id))]);
   await server.passSeconds(60);
   expect([await first.state(), await second.state()].sort()).toEqual(['pending 50000000', 'settled 50000000']);
+});
+
+describe("SEP's receipt", () => {
+  beforeEach(() => switchOn('sep'));
+
+  async function whileSilent(...callbacks) {
+    mocks.sep.silent = true;
+    for (const callback of callbacks) await callBack('sep', ...callback);
+    mocks.sep.silent = false;
+  }
+
+  test('is not displaced by a forged one while the gateway is silent', async () => {
+    const { id, state } = await start();
+    pay(id, rightly);
+    await whileSilent([id], [id, { token: 'forged' }]);
+    await server.passSeconds(60);
+    expect(await state()).toBe('settled 50000000');
+  });
+
+  test('is followed up even when it comes after an operator closed the deposit', async () => {
+    const { id, state } = await start();
+    await (await server.operator()).post(`/operator/deposits/${id}/close`, { reason: 'Unpaid', reverse: false });
+    pay(id, rightly);
+    await whileSilent([id]);
+    await server.passSeconds(60);
+    expect(await state()).toBe('settled 50000000');
+  });
+
+  test('goes to an operator when its verify got no answer and it is now too late to ask', async () => {
+    const { id, state } = await start();
+    pay(id, rightly);
+    await whileSilent([id]);
+    payments.get(id).tooLate = true;
+    await server.passSeconds(3_601);
+    const { items } = await (await server.operator()).get('/operator/deposits?status=pending');
+    expect([await state(), items[0]]).toMatchObject(['pending 0', { id, receipt: payments.get(id).paid.receipt }]);
+  });
+
+  test('cannot fund a deposit while it waits to be refunded from another', async () => {
+    const large = await start();
+    const small = await start(large.payer, '5000000');
+    pay(small.id, { ...rightly, amount: 5_000_000 });
+    await callBack('sep', large.id, payments.get(small.id));
+    await callBack('sep', small.id);
+    expect([(await large.payer.get(`/deposits/${large.id}`)).inReview, await small.state()]).toEqual([
+      true,
+      'pending 0',
+    ]);
+  });
+
+  test('cannot be reversed from another deposit once it has funded its own', async () => {
+    const large = await start();
+    const small = await start(large.payer, '5000000');
+    pay(small.id, { ...rightly, amount: 5_000_000 });
+    await callBack('sep', small.id);
+    await callBack('sep', large.id, payments.get(small.id));
+    const operator = await server.operator();
+    const { code } = await operator.refused(`/operator/deposits/${large.id}/close`, { reason: 'Asked', reverse: true });
+    expect([code, payments.get(small.id).reversed, await small.state()]).toEqual([
+      'not_reversed',
+      undefined,
+      'settled 5000000',
+    ]);
+  });
+});
+
+test('a payer who came from the phone app is sent back by its deep link', async () => {
+  await switchOn('zarinpal');
+  const payer = await server.trader();
+  const { id } = await payer.post('/deposits', { amountRial: '500000', cardId: payer.cardId, returnTo: 'app' });
+  expect((await callBack('zarinpal', id)).body).toContain(`href="goldsilver://deposits/${id}"`);
 });
 
 test('when one gateway is down the next takes the deposit', async () => {

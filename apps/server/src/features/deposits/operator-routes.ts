@@ -7,13 +7,28 @@ import { listRoute } from '../../platform/api/list-route.ts';
 import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
 import { refuse, unavailable } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
-import { failDeposit, gatewayOf, getDeposit, isReceiptSpent, settleDeposit } from './settle-deposit.ts';
+import { failDeposit } from './conclude-deposit.ts';
+import { gatewayOf, getDeposit } from './read-deposit.ts';
+import { settleDeposit } from './settle-deposit.ts';
+import type { Deposit } from './tables.ts';
+
+function unknown(): never {
+  throw unavailable();
+}
+
+/** Only a payment that was refused credit goes back. */
+async function reversePayment(services: Services, deposit: Deposit): Promise<void> {
+  const { token, problem, amount_rial: amountRial, claimed_receipt } = deposit;
+  const payment = token && problem && { token, amountRial, receipt: claimed_receipt ?? undefined };
+  if (payment && (await gatewayOf(services, deposit)?.reverse?.(payment).catch(unknown))) return;
+  throw refuse(422, 'not_reversed', {
+    en: "The gateway did not reverse it. Refund it from the gateway's own panel, then close it.",
+    fa: 'درگاه وجه را برنگرداند. آن را از پنل درگاه برگردانید و سپس پرونده را ببندید.',
+  });
+}
 
 export function operatorRoutes(api: Api, services: Services): void {
   const { db, runner } = services;
-  const unknown = (): never => {
-    throw unavailable();
-  };
 
   listRoute(api, services, {
     url: '/operator/deposits',
@@ -38,7 +53,8 @@ export function operatorRoutes(api: Api, services: Services): void {
       customerId: column.hidden,
     },
     source:
-      () => sql`select deposit.id, deposit.id as tracking, full_name as "fullName", amount_rial as "amountRial", gateway, coalesce(receipt, claimed_receipt) as receipt,
+      () => sql`select deposit.id, deposit.id as tracking, full_name as "fullName", amount_rial as "amountRial", gateway,
+      coalesce(receipt, claimed_receipt, (select min(receipt) from deposit_receipts where deposit_id = deposit.id)) as receipt,
       status, problem, deposit.created_at as "createdAt", user_id as "customerId" from deposits deposit join users on users.id = user_id`,
   });
 
@@ -62,24 +78,8 @@ export function operatorRoutes(api: Api, services: Services): void {
     async (request) => {
       const caller = operatorCaller(request);
       const deposit = await getDeposit(db, request.params.id);
-      const { id, user_id: userId, token, amount_rial: amountRial, claimed_receipt } = deposit;
-      if (request.body.reverse && deposit.status === 'pending') {
-        // Only a payment that was refused credit goes back, and never a receipt that funded another deposit.
-        const reversible =
-          token && deposit.problem && !(claimed_receipt && (await isReceiptSpent(db, deposit, claimed_receipt)));
-        if (
-          !reversible ||
-          !(await gatewayOf(services, deposit)
-            ?.reverse?.({ token, amountRial, receipt: claimed_receipt ?? undefined })
-            .catch(unknown))
-        ) {
-          throw refuse(422, 'not_reversed', {
-            en: "The gateway did not reverse it. Refund it from the gateway's own panel, then close it.",
-            fa: 'درگاه وجه را برنگرداند. آن را از پنل درگاه برگردانید و سپس پرونده را ببندید.',
-          });
-        }
-      }
-      return runner.run(failDeposit, { id, userId, reason: request.body.reason }, caller);
+      if (request.body.reverse && deposit.status === 'pending') await reversePayment(services, deposit);
+      return runner.run(failDeposit, { id: deposit.id, userId: deposit.user_id, reason: request.body.reason }, caller);
     },
   );
 }

@@ -1,30 +1,20 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
-import { customerCaller, transactionStatuses } from '../../ledger/index.ts';
+import type { FastifyReply } from 'fastify';
+import { customerCaller } from '../../ledger/index.ts';
 import { withBrowserForms } from '../../platform/api/browser-forms.ts';
-import { idParams, wire } from '../../platform/api/fields.ts';
+import { idParams } from '../../platform/api/fields.ts';
 import { sendPage } from '../../platform/api/html-page.ts';
+import { getOwned } from '../../platform/api/own-routes.ts';
 import { type Api, needsRequestId, originOf, route } from '../../platform/api/routes.ts';
 import { countAttempt } from '../../platform/attempts.ts';
 import { markup } from '../../platform/markup.ts';
-import { notFound } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { getUser } from '../identity/index.ts';
+import { depositSchema, depositView } from './deposit-view.ts';
 import { operatorRoutes } from './operator-routes.ts';
-import { gatewayOf, getDeposit, settleDeposit } from './settle-deposit.ts';
+import { gatewayOf, getDeposit } from './read-deposit.ts';
+import { settleDeposit } from './settle-deposit.ts';
 import { depositRequest, openPayment, startDeposit } from './start-deposit.ts';
 import type { Deposit } from './tables.ts';
-
-const depositSchema = z
-  .object({
-    id: wire.id,
-    status: z.enum(transactionStatuses),
-    amountRial: wire.rial,
-    inReview: z.boolean(),
-    redirectUrl: z.string(),
-    createdAt: wire.instant,
-  })
-  .meta({ id: 'Deposit' });
 
 const passages = {
   out: { en: 'Go to the payment page', fa: 'رفتن به درگاه پرداخت' },
@@ -34,20 +24,6 @@ const passages = {
 export function routes(api: Api, services: Services): void {
   const { db, clock, runner, config, log } = services;
   const response = { 200: depositSchema };
-
-  function view(
-    { id, status, amount_rial, problem, created_at }: Deposit,
-    request: FastifyRequest,
-  ): z.infer<typeof depositSchema> {
-    return {
-      id,
-      status,
-      amountRial: String(amount_rial),
-      inReview: status === 'pending' && problem !== null,
-      redirectUrl: `${originOf(request, config)}/deposits/${id}/pay`,
-      createdAt: created_at.toISOString(),
-    };
-  }
 
   /** A page rather than a redirect: gateways check that the payer comes from our site, and phones want a tap to open an app. */
   async function forward(
@@ -80,15 +56,14 @@ export function routes(api: Api, services: Services): void {
     ),
     async (request) => {
       const { id } = await runner.run(startDeposit, request.body, customerCaller(request));
-      return view(await openPayment(services, id, originOf(request, config)), request);
+      const origin = originOf(request, config);
+      return depositView(await openPayment(services, id, origin), origin);
     },
   );
 
-  api.get('/deposits/:id', route('customer', 'A deposit', { params: idParams, response }), async (request) => {
-    const deposit = await getDeposit(db, request.params.id);
-    if (deposit.user_id !== request.customer.id) throw notFound();
-    return view(deposit, request);
-  });
+  api.get('/deposits/:id', route('customer', 'A deposit', { params: idParams, response }), async (request) =>
+    depositView(await getOwned(db, 'deposits', request.params.id, request.customer.id), originOf(request, config)),
+  );
 
   api.get(
     '/deposits/:id/pay',
@@ -112,8 +87,8 @@ export function routes(api: Api, services: Services): void {
       async handler({ params, query, body }, reply) {
         const deposit = await getDeposit(db, params.id);
         await countAttempt(db, { key: `callbacks ${deposit.id}`, most: 30, minutes: 10 }, clock.now());
-        const receipt = gatewayOf(services, deposit)?.receiptIn?.({ ...(query as object), ...(body as object) });
-        await settleDeposit(services, deposit, receipt).catch((err) => log.warn({ err }, 'a deposit is still unknown'));
+        const fields = { ...(query as object), ...(body as object) };
+        await settleDeposit(services, deposit, fields).catch((err) => log.warn({ err }, 'a deposit is still unknown'));
         return goBack(reply, deposit);
       },
     }),

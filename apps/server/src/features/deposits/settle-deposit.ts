@@ -1,80 +1,23 @@
 import { MINUTE_MS } from '@goldsilver/domain/calendar';
-import { formatRial } from '@goldsilver/domain/format';
 import pMap from 'p-map';
-import { defineCommand, line, systemCaller } from '../../ledger/index.ts';
+import { systemCaller } from '../../ledger/index.ts';
+import { getOwned } from '../../platform/api/own-routes.ts';
 import type { Db } from '../../platform/database/tables.ts';
+import { firstIdAt } from '../../platform/ids.ts';
 import type { Job } from '../../platform/jobs.ts';
-import { alreadyDecided, ignoreRefusal, notFound } from '../../platform/refusal.ts';
-import type { PaymentGateway } from '../../providers/index.ts';
+import { ignoreRefusal } from '../../platform/refusal.ts';
+import type { Payment, PaymentGateway, Verdict } from '../../providers/index.ts';
 import type { Services } from '../feature.ts';
+import { creditDeposit, failDeposit } from './conclude-deposit.ts';
+import { gatewayOf } from './read-deposit.ts';
+import { claimReceipt, forgetReceipt, listReceipts } from './receipts.ts';
 import type { Deposit } from './tables.ts';
 
 /** A deposit that no gateway opened was never shown to the payer. */
 const UNOPENED_MINUTES = 30;
+/** A gateway can call an abandoned payment open for ever. */
+const ABANDONED_MINUTES = 24 * 60;
 const AT_ONCE = 8;
-
-export function getDeposit(db: Db, id: string): Promise<Deposit> {
-  return db.selectFrom('deposits').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
-}
-
-export function gatewayOf({ providers }: Services, deposit: Deposit): PaymentGateway | undefined {
-  return providers.gateways.find(({ name }) => name === deposit.gateway);
-}
-
-/** Even a deposit given up as failed is credited once the gateway has verified it, since the money was taken. */
-const creditDeposit = defineCommand<{ id: string; userId: string; receipt: string }, Deposit, null>({
-  name: 'deposits.credit',
-  guard: 'verified',
-  customers: ({ userId }) => [userId],
-  load: (db, [{ input }]) => getDeposit(db, input.id),
-  decide({ id, userId, receipt }, { loaded: { status, amount_rial }, changes, now }) {
-    if (status === 'settled') return alreadyDecided();
-    changes.post('deposit', [line.wallet(userId, amount_rial), line.dealer('gateway', 'rial', -amount_rial)]);
-    changes.update('deposits', { id }, { status: 'settled', receipt, problem: null, settled_at: now });
-    changes.conclude(id, 'settled');
-    const body = {
-      en: `${formatRial(amount_rial, 'en')} is in your wallet.`,
-      fa: `${formatRial(amount_rial, 'fa')} به کیف پول شما واریز شد.`,
-    };
-    changes.notify({
-      userId,
-      kind: 'deposits',
-      title: { en: 'Deposit received', fa: 'واریز انجام شد' },
-      body,
-      link: `/deposits/${id}`,
-    });
-    return null;
-  },
-});
-
-export const failDeposit = defineCommand<
-  { id: string; userId: string; reason?: string },
-  Deposit,
-  Record<string, never>
->({
-  name: 'deposits.fail',
-  guard: 'verified',
-  customers: ({ userId }) => [userId],
-  load: (db, [{ input }]) => getDeposit(db, input.id),
-  decide(input, { loaded, changes }) {
-    if (loaded.status !== 'pending') return alreadyDecided();
-    changes.update('deposits', { id: input.id }, { status: 'failed' });
-    changes.conclude(input.id, 'failed');
-    changes.audit = { before: { status: 'pending', problem: loaded.problem }, after: { ...input, status: 'failed' } };
-    return {};
-  },
-});
-
-export async function isReceiptSpent(db: Db, { gateway }: Deposit, receipt: string): Promise<boolean> {
-  return (
-    (await db
-      .selectFrom('deposits')
-      .select('id')
-      .where('gateway', '=', gateway)
-      .where('receipt', '=', receipt)
-      .executeTakeFirst()) !== undefined
-  );
-}
 
 /** Gateways mask in different ways, so each digit that both show must agree, and the last four must be shown. */
 function isSameCard(ours: string, theirs: string): boolean {
@@ -86,11 +29,51 @@ function isSameCard(ours: string, theirs: string): boolean {
   );
 }
 
+async function flag(db: Db, id: string, problem: Deposit['problem'], receipt?: string): Promise<void> {
+  await db
+    .updateTable('deposits')
+    .set({ problem, claimed_receipt: receipt })
+    .where('id', '=', id)
+    .where('status', '<>', 'settled')
+    .execute();
+}
+
+/** Money that the gateway has taken is credited if it is what was asked for, and otherwise goes to an operator. */
+async function acceptPayment(
+  { db, runner }: Services,
+  { id, user_id: userId, card_id, amount_rial }: Deposit,
+  { receipt, amountRial, maskedCard }: Extract<Verdict, { state: 'paid' }>,
+): Promise<void> {
+  const card = await getOwned(db, 'bank_cards', card_id);
+  if (amountRial !== amount_rial) await flag(db, id, 'wrong_amount', receipt);
+  else if (!isSameCard(card.masked, maskedCard)) await flag(db, id, 'wrong_card', receipt);
+  else await runner.run(creditDeposit, { id, userId, receipt }, systemCaller()).catch(ignoreRefusal);
+}
+
+async function verifyPayment(
+  services: Services,
+  deposit: Deposit,
+  gateway: PaymentGateway,
+  payment: Payment,
+): Promise<Verdict['state']> {
+  const { db } = services;
+  const verdict = await gateway.verify(payment);
+  if (verdict.state === 'wrong_amount') await flag(db, deposit.id, 'wrong_amount');
+  // The gateway's spelling of the receipt is claimed too, since it may know one payment by several.
+  else if (verdict.state === 'paid' && (await claimReceipt(db, deposit.id, gateway.name, verdict.receipt)))
+    await acceptPayment(services, deposit, verdict);
+  else {
+    if (payment.receipt) await forgetReceipt(db, deposit.id, payment.receipt);
+    return verdict.state === 'failed' ? 'failed' : 'open';
+  }
+  return verdict.state;
+}
+
 /** Asks the gateway, and acts on its answer alone. It throws while the outcome is unknown, and is safe to repeat. */
 export async function settleDeposit(
   services: Services,
   deposit: Deposit,
-  claimedReceipt = deposit.claimed_receipt ?? undefined,
+  callback: Record<string, unknown> = {},
 ): Promise<void> {
   const { db, clock, runner } = services;
   const { id, user_id: userId, token, amount_rial: amountRial } = deposit;
@@ -98,55 +81,41 @@ export async function settleDeposit(
     clock.now().getTime() - deposit.created_at.getTime() > minutes * MINUTE_MS;
   const fail = (): Promise<unknown> => runner.run(failDeposit, { id, userId }, systemCaller()).catch(ignoreRefusal);
   const gateway = gatewayOf(services, deposit);
-  if (deposit.status === 'settled' || (token && !gateway)) return;
-  if (!token || !gateway) return void (isOlderThan(UNOPENED_MINUTES) && (await fail()));
+  if (!token && isOlderThan(UNOPENED_MINUTES)) await fail();
+  if (!token || !gateway || deposit.status === 'settled') return;
 
-  const receipt = claimedReceipt && !(await isReceiptSpent(db, deposit, claimedReceipt)) ? claimedReceipt : undefined;
-  const verdict = await gateway.verify({ token, amountRial, receipt }).catch(async (error) => {
-    if (receipt) await db.updateTable('deposits').set({ claimed_receipt: receipt }).where('id', '=', id).execute();
-    throw error;
-  });
-  const flag = (problem: Deposit['problem']): Promise<unknown> =>
-    db
-      .updateTable('deposits')
-      .set({ problem, claimed_receipt: receipt ?? null })
-      .where('id', '=', id)
-      .where('status', '<>', 'settled')
-      .execute();
-
-  if (verdict.state === 'paid') {
-    const card = await db
-      .selectFrom('bank_cards')
-      .select('masked')
-      .where('id', '=', deposit.card_id)
-      .executeTakeFirstOrThrow();
-    if (verdict.amountRial !== amountRial) await flag('wrong_amount');
-    else if (!isSameCard(card.masked, verdict.maskedCard)) await flag('wrong_card');
-    else await runner.run(creditDeposit, { id, userId, receipt: verdict.receipt }, systemCaller()).catch(ignoreRefusal);
-  } else if (verdict.state === 'wrong_amount') await flag('wrong_amount');
-  else if (
-    verdict.state === 'failed' ||
-    (!deposit.problem && isOlderThan(gateway.expiresAfterMinutes ?? Number.POSITIVE_INFINITY))
-  )
+  // Verifying takes the money. The receipt is stored first, so that the sweep can finish whatever is cut short.
+  const named = gateway.receiptIn?.(callback);
+  if (named) await claimReceipt(db, id, gateway.name, named);
+  const receipts = gateway.receiptIn ? await listReceipts(db, id) : [];
+  const states = await pMap(
+    receipts.length > 0 ? receipts : [undefined],
+    (receipt) => verifyPayment(services, deposit, gateway, { token, amountRial, receipt }),
+    { concurrency: AT_ONCE, stopOnError: false },
+  );
+  const isUnpaid = !deposit.problem && states.every((state) => state === 'open');
+  if (states.includes('failed') || (isUnpaid && isOlderThan(gateway.expiresAfterMinutes ?? ABANDONED_MINUTES)))
     await fail();
 }
 
-/** Payers close the browser before it comes back, so every open deposit is asked about. */
+/** Payers close the browser before it comes back, so every open deposit is asked about, as is a receipt that came late. */
 export const sweepDeposits: Job<Services> = {
   name: 'deposits.sweep',
   everySeconds: 60,
   async run(services) {
-    const open = await services.db
-      .selectFrom('deposits')
-      .selectAll()
-      .where('status', '=', 'pending')
-      .where('problem', 'is', null)
-      .orderBy('id', 'desc')
+    const { db, clock, log } = services;
+    const deposits = db.selectFrom('deposits').selectAll().where('problem', 'is', null).orderBy('id', 'desc');
+    const open = await deposits.where('status', '=', 'pending').execute();
+    const paidLate = await deposits
+      .where('status', '=', 'failed')
+      .where('id', '>=', firstIdAt(new Date(clock.now().getTime() - ABANDONED_MINUTES * MINUTE_MS)))
+      .where(({ exists, selectFrom }) =>
+        exists(selectFrom('deposit_receipts').select('deposit_id').whereRef('deposit_id', '=', 'deposits.id')),
+      )
       .execute();
     await pMap(
-      open,
-      (deposit) =>
-        settleDeposit(services, deposit).catch((err) => services.log.warn({ err }, 'a deposit is still unknown')),
+      [...open, ...paidLate],
+      (deposit) => settleDeposit(services, deposit).catch((err) => log.warn({ err }, 'a deposit is still unknown')),
       { concurrency: AT_ONCE },
     );
   },

@@ -6,8 +6,8 @@ import { type Card, cardNumberOf, loadUsableCard } from '../cards/index.ts';
 import type { Services } from '../feature.ts';
 import { getUser } from '../identity/index.ts';
 import { loadServiceHalt } from '../prices/index.ts';
+import { getDeposit } from './read-deposit.ts';
 import { gatewaySwitches, maximumDeposit, minimumDeposit } from './settings.ts';
-import { getDeposit } from './settle-deposit.ts';
 import type { Deposit } from './tables.ts';
 
 export const depositRequest = z.object({

@@ -15,7 +15,7 @@ export interface Deposit {
   token: string | null;
   /** The receipt that funded it. */
   receipt: string | null;
-  /** Named by a callback and not yet accepted; asked about again while the gateway is silent. */
+  /** The receipt of a payment that has a `problem`. */
   claimed_receipt: string | null;
   /** Why an operator must look: money was taken, but not what was asked for. */
   problem: 'wrong_amount' | 'wrong_card' | null;
@@ -26,6 +26,7 @@ export interface Deposit {
 declare module '../../platform/database/tables.ts' {
   interface Tables {
     deposits: Deposit;
+    deposit_receipts: { gateway: GatewayName; receipt: string; deposit_id: string };
   }
 }
 
@@ -50,6 +51,13 @@ export const migrations: Migrations = {
     );
     create index on deposits (status, id) where status <> 'settled';
     create index on deposits (settled_at);`,
+  '0071_deposit_receipts': `
+    create table deposit_receipts (gateway text, receipt text, deposit_id uuid not null references deposits, primary key (gateway, receipt));
+    create index on deposit_receipts (deposit_id);
+    insert into deposit_receipts select gateway, receipt, id from deposits where gateway is not null and receipt is not null;
+    insert into deposit_receipts select gateway, claimed_receipt, id from deposits where claimed_receipt is not null on conflict do nothing;
+    update deposits set claimed_receipt = null, problem = null
+      where claimed_receipt is not null and (problem is null or not exists (select from deposit_receipts where deposit_id = id));`,
 };
 
 export const books: BooksRules = {

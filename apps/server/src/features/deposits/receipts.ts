@@ -1,0 +1,22 @@
+import type { Db } from '../../platform/database/tables.ts';
+import type { GatewayName } from '../../providers/index.ts';
+
+/** A receipt belongs to the first deposit that names it, so that it cannot be credited to one and refunded from another. */
+export async function claimReceipt(db: Db, depositId: string, gateway: GatewayName, receipt: string): Promise<boolean> {
+  const owner = await db
+    .insertInto('deposit_receipts')
+    .values({ gateway, receipt, deposit_id: depositId })
+    .onConflict((conflict) => conflict.columns(['gateway', 'receipt']).doUpdateSet({ receipt }))
+    .returning('deposit_id')
+    .executeTakeFirstOrThrow();
+  return owner.deposit_id === depositId;
+}
+
+export async function listReceipts(db: Db, depositId: string): Promise<string[]> {
+  const rows = await db.selectFrom('deposit_receipts').select('receipt').where('deposit_id', '=', depositId).execute();
+  return rows.map(({ receipt }) => receipt);
+}
+
+export async function forgetReceipt(db: Db, depositId: string, receipt: string): Promise<void> {
+  await db.deleteFrom('deposit_receipts').where('deposit_id', '=', depositId).where('receipt', '=', receipt).execute();
+}
