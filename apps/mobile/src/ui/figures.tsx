@@ -2,7 +2,7 @@ import { formatPercent, moneyFigure, unitNames } from '@goldsilver/domain/format
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
-import { type Colour, radius, space, type typeScale, useColours } from './theme';
+import { type Colour, radius, space, type TextSize, themed, useLook } from './theme';
 import { useFormat } from './use-format';
 
 function signColour(figure: string): Colour {
@@ -11,25 +11,19 @@ function signColour(figure: string): Colour {
 
 interface MoneyProps {
   rial: bigint | string | number;
-  size?: keyof typeof typeScale;
+  size?: TextSize;
   /** A gain or loss, with its sign and colour. */
   signed?: boolean;
   onPlate?: boolean;
   testID?: string;
 }
 
-/** A bold figure and a quiet unit. A long figure steps down in size rather than being cut. */
+/** A bold figure and a quiet unit. */
 export function Money({ rial, size = 'body', signed, onPlate, testID }: MoneyProps): ReactNode {
   const { language, unit } = useFormat();
   const figure = moneyFigure(BigInt(rial), language, unit, signed);
   return (
-    <Text
-      testID={testID}
-      bold
-      size={size === 'figure' && figure.length > 13 ? 'title' : size}
-      colour={onPlate ? 'onPlate' : signed ? signColour(String(rial)) : 'ink'}
-      maxFontSizeMultiplier={size === 'figure' ? 1.2 : undefined}
-    >
+    <Text testID={testID} bold size={size} colour={onPlate ? 'onPlate' : signed ? signColour(String(rial)) : 'ink'}>
       {figure}
       <Text size="small" colour={onPlate ? 'onPlateMuted' : 'muted'}>{` ${unitNames[unit][language]}`}</Text>
     </Text>
@@ -48,16 +42,19 @@ export function Change({ percent, testID }: { percent: string | null; testID?: s
 export type Tone = 'good' | 'bad' | 'waiting' | 'plain';
 export const toneColours: Record<Tone, Colour> = { good: 'gain', bad: 'loss', waiting: 'goldText', plain: 'muted' };
 
+const styles = themed(({ colours }) => ({
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    backgroundColor: colours.sunken,
+    borderRadius: radius.control / 2,
+    paddingHorizontal: space.s,
+  },
+}));
+
 export function Badge({ label, tone, testID }: { label: string; tone: Tone; testID?: string }): ReactNode {
   return (
-    <View
-      style={{
-        alignSelf: 'flex-start',
-        backgroundColor: useColours().sunken,
-        borderRadius: radius.control / 2,
-        paddingHorizontal: space.s,
-      }}
-    >
+    <View style={styles(useLook()).badge}>
       <Text testID={testID} size="small" bold colour={toneColours[tone]}>
         {label}
       </Text>

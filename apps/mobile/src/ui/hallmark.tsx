@@ -37,7 +37,7 @@ export function Hallmark({ metal }: { metal: Metal }): ReactNode {
   const fineness = useGet('/vault/fineness').data?.[metal];
   return (
     <Stamp metal={metal}>
-      <Text bold size="small" colour="onGold" allowFontScaling={false}>
+      <Text bold size="small" colour="onGold" maxFontSizeMultiplier={1}>
         {fineness ? digits(fineness) : ''}
       </Text>
     </Stamp>

@@ -1,26 +1,41 @@
 import { Children, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './text';
-import { radius, space, useColours } from './theme';
+import { radius, space, themed, useLook } from './theme';
 
 type Props = ViewProps & { gap?: keyof typeof space };
 
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  shares: { flexWrap: 'wrap', alignItems: 'stretch' },
+  share: { flexGrow: 1, minWidth: 88, maxWidth: '100%' },
+  padded: { padding: space.l },
+});
+const sectionStyles = themed(({ colours }) => ({
+  page: {
+    backgroundColor: colours.surface,
+    borderColor: colours.line,
+    borderWidth: 1,
+    borderRadius: radius.section,
+    overflow: 'hidden',
+  },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.line },
+}));
+
 export function Stack({ gap = 'm', style, ...props }: Props): ReactNode {
-  return <View {...props} style={[{ gap: space[gap] }, style]} />;
+  return <View {...props} style={[gaps[gap], style]} />;
 }
 
 export function Inline({ gap = 'm', style, ...props }: Props): ReactNode {
-  return <View {...props} style={[{ flexDirection: 'row', alignItems: 'center', gap: space[gap] }, style]} />;
+  return <View {...props} style={[styles.inline, gaps[gap], style]} />;
 }
 
 /** Children side by side in equal shares, or one under another when their text needs the room. */
 export function Shares({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Inline gap="s" style={{ flexWrap: 'wrap', alignItems: 'stretch' }}>
-      {Children.map(
-        children,
-        (child) => child && <View style={{ flexGrow: 1, minWidth: 88, maxWidth: '100%' }}>{child}</View>,
-      )}
+    <Inline gap="s" style={styles.shares}>
+      {Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}
     </Inline>
   );
 }
@@ -39,7 +54,7 @@ export function Section({
   children: ReactNode;
   testID?: string;
 }): ReactNode {
-  const { surface, line } = useColours();
+  const { page, divided } = sectionStyles(useLook());
   return (
     <Stack gap="s" testID={testID}>
       {title ? (
@@ -47,17 +62,9 @@ export function Section({
           {title}
         </Text>
       ) : null}
-      <View
-        style={{
-          backgroundColor: surface,
-          borderColor: line,
-          borderWidth: 1,
-          borderRadius: radius.section,
-          overflow: 'hidden',
-        }}
-      >
+      <View style={page}>
         {Children.map(Children.toArray(children), (child, index) => (
-          <View style={index > 0 && { borderTopWidth: StyleSheet.hairlineWidth, borderColor: line }}>{child}</View>
+          <View style={index > 0 && divided}>{child}</View>
         ))}
       </View>
     </Stack>
@@ -65,5 +72,5 @@ export function Section({
 }
 
 export function Padded({ style, ...props }: Props): ReactNode {
-  return <Stack {...props} style={[{ padding: space.l }, style]} />;
+  return <Stack {...props} style={[styles.padded, style]} />;
 }

@@ -1,6 +1,8 @@
-import { Appearance } from 'react-native';
+import { Appearance, Dimensions, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 import { usePreferences } from '~/state/preferences';
+import { systemTextScale } from './system-text-scale';
 
 const fixed = {
   gold: '#E2B13C',
@@ -49,28 +51,68 @@ export const radius = { control: 10, section: 14 };
 export const TARGET = 48;
 export const COLUMN_WIDTH = 520;
 
+/** `doubled` is the size at 200% text: as on iOS and Android, type that is already large grows less. */
 export const typeScale = {
-  caption: { fontSize: 13, lineHeight: 20 },
-  small: { fontSize: 15, lineHeight: 24 },
-  body: { fontSize: 17, lineHeight: 28 },
-  heading: { fontSize: 20, lineHeight: 32 },
-  title: { fontSize: 26, lineHeight: 38 },
-  figure: { fontSize: 34, lineHeight: 46 },
+  caption: { fontSize: 13, lineHeight: 20, doubled: 26 },
+  small: { fontSize: 15, lineHeight: 24, doubled: 30 },
+  body: { fontSize: 17, lineHeight: 28, doubled: 34 },
+  heading: { fontSize: 20, lineHeight: 32, doubled: 36 },
+  title: { fontSize: 26, lineHeight: 38, doubled: 40 },
+  figure: { fontSize: 34, lineHeight: 46, doubled: 46 },
 };
+export type TextSize = keyof typeof typeScale;
 
-/** Listened to once: on the web, `useColorScheme` subscribes again at each render of each text. */
-const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
-Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
+/** What the customer and the device have decided about how things are drawn. */
+export interface Look {
+  colours: Record<Colour, string>;
+  direction: 'rtl' | 'ltr';
+  /** From 1 to 2. */
+  textScale: number;
+  /** Of the app's column. */
+  width: number;
+}
+
+function currentLook(): Look {
+  const { theme, language, textScale } = usePreferences.getState();
+  return {
+    colours: (theme === 'system' ? Appearance.getColorScheme() : theme) === 'dark' ? dark : light,
+    direction: language === 'fa' ? 'rtl' : 'ltr',
+    textScale: Math.min(2, textScale * Math.max(1, systemTextScale())),
+    width: Math.min(COLUMN_WIDTH, Dimensions.get('window').width),
+  };
+}
+
+/** One store, so that each text has one subscription: a list row holds many, and a slow phone must scroll it. */
+export const useLook = create(currentLook);
+
+function refreshLook(): void {
+  const next = currentLook();
+  if (!shallow(next, useLook.getState())) useLook.setState(next);
+}
+usePreferences.subscribe(refreshLook);
+Appearance.addChangeListener(refreshLook);
+Dimensions.addEventListener('change', refreshLook);
+
+/** Styles that depend on the look, compiled once for each look. Inline ones are compiled again at each render. */
+export function themed<const Styles extends Record<string, ViewStyle | TextStyle>>(
+  make: (look: Look) => Styles,
+): (look: Look) => Styles {
+  const sheets = new WeakMap<Look, Styles>();
+  return (look) => {
+    const sheet = sheets.get(look) ?? StyleSheet.create(make(look));
+    sheets.set(look, sheet);
+    return sheet;
+  };
+}
+
+export function useColours(): Look['colours'] {
+  return useLook().colours;
+}
 
 export function useIsDark(): boolean {
-  const [chosen, system] = [usePreferences(({ theme }) => theme), useSystemScheme().colorScheme];
-  return (chosen === 'system' ? system : chosen) === 'dark';
+  return useColours() === dark;
 }
 
-export function useColours(): Record<Colour, string> {
-  return useIsDark() ? dark : light;
-}
-
-export function useDirection(): 'rtl' | 'ltr' {
-  return usePreferences(({ language }) => (language === 'fa' ? 'rtl' : 'ltr'));
+export function useDirection(): Look['direction'] {
+  return useLook().direction;
 }

@@ -26,9 +26,7 @@ export interface Format {
   metal(metal: Metal): string;
 }
 
-/** Figures in the customer's language and unit. */
-export function useFormat(): Format {
-  const { language, unit } = usePreferences();
+function formatFor(language: Language, unit: MoneyUnit): Format {
   return {
     language,
     unit,
@@ -40,4 +38,14 @@ export function useFormat(): Format {
     moment: (instant) => formatDateTime(new Date(instant), language),
     metal: (metal) => metalName(metal, language),
   };
+}
+
+const formats: Record<Language, Record<MoneyUnit, Format>> = {
+  fa: { rial: formatFor('fa', 'rial'), toman: formatFor('fa', 'toman') },
+  en: { rial: formatFor('en', 'rial'), toman: formatFor('en', 'toman') },
+};
+
+/** Figures in the customer's language and unit. */
+export function useFormat(): Format {
+  return usePreferences(({ language, unit }) => formats[language][unit]);
 }

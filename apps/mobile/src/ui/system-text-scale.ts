@@ -1,0 +1,5 @@
+import { PixelRatio } from 'react-native';
+
+export function systemTextScale(): number {
+  return PixelRatio.getFontScale();
+}
