@@ -7,13 +7,12 @@ import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { getOwned, ownRoutes } from '../../platform/api/own-routes.ts';
 import { type Api, needsConfirmation, needsRequestId, route } from '../../platform/api/routes.ts';
-import { refuse } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
-import { operatorRunEnabled } from './settings.ts';
 import { incomingRequest, transferIn } from './transfer-in.ts';
 import {
   concludeTransfer,
+  isOffered,
   startTransfer,
   transferRefusal,
   transferRequest,
@@ -23,7 +22,7 @@ import {
 
 export function routes(api: Api, services: Services): void {
   const { db, runner, settings, providers } = services;
-  const isOn = (): boolean => !providers.transfer.operatorRun || settings.get(operatorRunEnabled);
+  const { operatorRun } = providers.transfer;
   const [response, proposed] = [{ 200: transferSchema }, { 200: approvalSchema }];
 
   ownRoutes(api, db, {
@@ -37,22 +36,13 @@ export function routes(api: Api, services: Services): void {
   api.get(
     '/transfers/rules',
     route('customer', 'Whether the dealer offers transfers', { response: { 200: z.object({ enabled: z.boolean() }) } }),
-    () => ({ enabled: isOn() }),
+    () => ({ enabled: isOffered(operatorRun, settings) }),
   );
 
   api.post(
     '/transfers',
     route('customer', 'Send metal through the outside service', { body: transferRequest, response }, needsConfirmation),
-    (request) => {
-      if (!isOn())
-        throw refuse(
-          422,
-          'trading_halted',
-          { en: 'Transfers are not offered at present.', fa: 'انتقال دارایی در حال حاضر ارائه نمی‌شود.' },
-          { scope: 'transfers' },
-        );
-      return runner.run(startTransfer, request.body, customerCaller(request));
-    },
+    (request) => runner.run(startTransfer, { ...request.body, operatorRun }, customerCaller(request)),
   );
 
   listRoute(api, services, {

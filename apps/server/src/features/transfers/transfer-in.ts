@@ -1,12 +1,13 @@
 import { formatGrams, metalName } from '@goldsilver/domain/format';
 import { parsePhone } from '@goldsilver/domain/identifiers';
 import { worth } from '@goldsilver/domain/money';
+import { toLatinDigits } from '@goldsilver/domain/typing';
 import { z } from 'zod';
 import { type Caller, defineCommand, line, systemCaller } from '../../ledger/index.ts';
 import { field, typed } from '../../platform/api/fields.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/jobs.ts';
-import { refuse, unavailable } from '../../platform/refusal.ts';
+import { refuse } from '../../platform/refusal.ts';
 import type { IncomingTransfer } from '../../providers/index.ts';
 import { defineApproval, type Services } from '../feature.ts';
 import { findUserByPhone } from '../identity/index.ts';
@@ -36,8 +37,13 @@ const creditTransfer = defineCommand<IncomingTransfer & { userId: string }, [boo
         fa: 'انتقالی با این شناسه پیش‌تر ثبت شده است.',
       });
     const price = market[metal]?.sell;
+    if (!price)
+      return refuse(422, 'stale_price', {
+        en: `No ${metal} price has been published yet.`,
+        fa: `هنوز قیمتی برای ${metalName(metal, 'fa')} منتشر نشده است.`,
+      });
     const short = changes.vaultShortOf(metal, milligrams);
-    if (short || !price) return short ?? unavailable();
+    if (short) return short;
     const shared = { id: changes.newId(), user_id: userId, metal, milligrams };
     changes.post('transfer_in', [
       line.holding(userId, metal, milligrams, { costRial: worth(milligrams, price) }),
@@ -88,7 +94,7 @@ export const incomingRequest = z.object({
   phone: typed(parsePhone),
   metal: field.metal,
   grams: field.grams,
-  externalRef: field.text(100),
+  externalRef: field.text(100).transform(toLatinDigits),
 });
 
 export const transferIn = defineApproval({

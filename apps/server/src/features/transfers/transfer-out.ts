@@ -6,11 +6,13 @@ import { defineCommand, systemCaller } from '../../ledger/index.ts';
 import { field, wire } from '../../platform/api/fields.ts';
 import { getOwned } from '../../platform/api/own-routes.ts';
 import type { Job } from '../../platform/jobs.ts';
-import { alreadyDecided, ignoreRefusal, type Refusal } from '../../platform/refusal.ts';
+import { alreadyDecided, ignoreRefusal, type Refusal, refuse } from '../../platform/refusal.ts';
+import type { Settings } from '../../platform/settings.ts';
 import type { TransferStatus } from '../../providers/index.ts';
 import { defineApproval, type Services } from '../feature.ts';
 import { loadMarket, loadServiceHalt, type Market } from '../prices/index.ts';
 import { releaseFromCustody } from '../vault/index.ts';
+import { operatorRunEnabled } from './settings.ts';
 import { type Transfer, transferStates } from './tables.ts';
 
 export const transferRequest = z.object({
@@ -45,16 +47,30 @@ export function transferView(row: Transfer): TransferView {
   };
 }
 
+/** Transfers that operators must carry out are off until the dealer turns them on. */
+export function isOffered(operatorRun: boolean, settings: Settings): boolean {
+  return !operatorRun || settings.get(operatorRunEnabled);
+}
+
+function notOffered(): Refusal {
+  const text = { en: 'Transfers are not offered at present.', fa: 'انتقال دارایی در حال حاضر ارائه نمی‌شود.' };
+  return refuse(422, 'trading_halted', text, { scope: 'transfers' });
+}
+
 /** Locks the grams and enqueues the call in one commit. The provider is never called inside a transaction. */
 export const startTransfer = defineCommand<
-  z.output<typeof transferRequest>,
+  z.output<typeof transferRequest> & { operatorRun: boolean },
   [Refusal | undefined, Market],
   TransferView
 >({
   name: 'transfers.start',
   guard: 'send',
   load: (db) => Promise.all([loadServiceHalt(db, 'transfers'), loadMarket(db)]),
-  decide({ metal, grams: milligrams, recipientCode }, { userId, loaded: [halted, market], changes, now }) {
+  decide(
+    { metal, grams: milligrams, recipientCode, operatorRun },
+    { userId, loaded: [halted, market], changes, settings, now },
+  ) {
+    if (!isOffered(operatorRun, settings)) return notOffered();
     const refusal = halted ?? changes.shortOf(userId, metal, milligrams);
     if (refusal) return refusal;
     const shared = { id: changes.newId(), user_id: userId, metal, milligrams };

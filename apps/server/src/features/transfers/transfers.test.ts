@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { balances } from '../../../test/api.ts';
+import { balances, withId } from '../../../test/api.ts';
 import { useServer } from '../../../test/use-server.ts';
 import { operatorRunTransfers } from '../../providers/transfer/operator-run.ts';
 
@@ -65,19 +65,44 @@ describe('run by operators', () => {
     expect((await balances(trader)).lockedGold).toBe('0.000');
   });
 
-  test('a hand-recorded transfer in is backed by the vault, and credited once for its reference', async () => {
+  test('a request sent again after transfers were turned off gets its first answer', async () => {
+    const [trader, requestId] = [await server.trader({ gold: '2' }), withId()];
+    const send = async () => (await trader.send('POST', '/transfers', transfer('A'), requestId)).body;
+    await server.setting('transfers.operatorRun', true);
+    const { id } = await send();
+    await server.setting('transfers.operatorRun', false);
+    expect([await send(), await balances(trader)]).toMatchObject([{ id, state: 'pending' }, { lockedGold: '0.500' }]);
+  });
+
+  test('a transfer in of a metal that has never been priced fails with the reason', async () => {
+    const [{ phone }, operator] = [await server.trader(), await server.operator('finance')];
+    await server.services.db.deleteFrom('prices').where('metal', '=', 'silver').execute();
+    const proposal = await operator.post('/operator/transfers', {
+      phone,
+      metal: 'silver',
+      grams: '1',
+      externalRef: 'Z-3',
+    });
+    expect(await server.approve(proposal)).toMatchObject({
+      state: 'failed',
+      note: { en: 'No silver price has been published yet.' },
+    });
+  });
+
+  test('a hand-recorded transfer in is backed by the vault, and credited once however its reference is typed', async () => {
     const [trader, operator] = [await server.trader(), await server.operator('finance')];
-    const record = async (grams) =>
+    const record = async (grams, externalRef = 'Z-2') =>
       (
         await server.approve(
-          await operator.post('/operator/transfers', { phone: trader.phone, metal: 'gold', grams, externalRef: 'Z-2' }),
+          await operator.post('/operator/transfers', { phone: trader.phone, metal: 'gold', grams, externalRef }),
         )
       ).state;
-    expect([await record('2000000'), await record('1'), await record('1'), (await balances(trader)).gold]).toEqual([
-      'failed',
-      'applied',
-      'failed',
-      '1.000',
-    ]);
+    expect([
+      await record('2000000'),
+      await record('1'),
+      await record('1'),
+      await record('1', 'Z-۲'),
+      (await balances(trader)).gold,
+    ]).toEqual(['failed', 'applied', 'failed', 'failed', '1.000']);
   });
 });
