@@ -19,4 +19,6 @@ export async function verifyProofFile(file: string, expected: { key?: string; cu
   console.log(
     `Customer ${proof.customerId} was counted on ${date} with ${toGrams(verdict.counted.gold)} g of gold and ${toGrams(verdict.counted.silver)} g of silver.\nSigned by ${publicKey}`,
   );
+  if (!expected.key)
+    console.log("Anyone can sign a statement. Give the dealer's published key with --key to check who did.");
 }

@@ -36,7 +36,7 @@ test("what is not packed goes back, the bar leaves the vault's list, and hand-ov
   const { id } = await trader.post('/deliveries', { metal: 'gold', grams: '2', address });
   const url = `/operator/deliveries/${id}/state`;
   await operator.post(url, { state: 'preparing' });
-  await operator.post(url, { state: 'shipped', grams: '1.326', serials: 'S-1', shipmentCode: 'P-1' });
+  await operator.post(url, { state: 'shipped', grams: '1.326', serials: 'S-۱', shipmentCode: 'P-1' });
   expect(await balances(trader)).toEqual({ rial: '0', lockedRial: '0', gold: '0.674', lockedGold: '0.000' });
   const { handoverCode } = await trader.get(`/deliveries/${id}`);
   expect(
@@ -44,4 +44,11 @@ test("what is not packed goes back, the bar leaves the vault's list, and hand-ov
   ).toBe('wrong_handover_code');
   expect(await operator.post(url, { state: 'delivered', code: handoverCode })).toEqual({ id, state: 'delivered' });
   expect(await bringIn()).toBe('applied');
+  const logged = await server.services.db
+    .selectFrom('audit_log')
+    .select('after')
+    .where('action', '=', 'delivery.move')
+    .orderBy('id')
+    .execute();
+  expect(logged.at(-1).after).toEqual({ state: 'delivered' });
 });

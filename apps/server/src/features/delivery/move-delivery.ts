@@ -1,6 +1,7 @@
 import { formatGrams, metalName, type Text } from '@goldsilver/domain/format';
 import { parseCode } from '@goldsilver/domain/identifiers';
 import { trackingNumber } from '@goldsilver/domain/tracking';
+import { toLatinDigits } from '@goldsilver/domain/typing';
 import { z } from 'zod';
 import { defineCommand, line } from '../../ledger/index.ts';
 import { field, reached, typed } from '../../platform/api/fields.ts';
@@ -68,7 +69,15 @@ export const moveDelivery = defineCommand<
     const milligrams = move.state === 'shipped' ? move.grams : delivery.milligrams;
     if (move.state === 'shipped') {
       const serials = move.serials.split(/[\s,،]+/).filter(Boolean);
-      releaseFromCustody(decision, 'delivery', { userId, metal, milligrams, serials, receipt: trackingNumber(id) });
+      // A bar that stayed on the vault's list would be published as held, so it is taken off in either kind of digits.
+      const spellings = [...new Set([...serials, ...serials.map(toLatinDigits)])];
+      releaseFromCustody(decision, 'delivery', {
+        userId,
+        metal,
+        milligrams,
+        serials: spellings,
+        receipt: trackingNumber(id),
+      });
       changes.post('delivery_fee', [line.wallet(userId, -fee_rial), line.dealer('fees', 'rial', fee_rial)]);
       changes.update(
         'deliveries',
@@ -90,7 +99,7 @@ export const moveDelivery = defineCommand<
       link: `/deliveries/${id}`,
       sms: state === 'shipped',
     });
-    changes.audit = { before: { id, state: delivery.state }, after: move };
+    changes.audit = { before: { id, state: delivery.state }, after: move.state === 'delivered' ? { state } : move };
     return { id, state };
   },
 });

@@ -1,13 +1,13 @@
 import { addDays, tehranDay } from '@goldsilver/domain/calendar';
-import { type Metal, toGrams } from '@goldsilver/domain/money';
+import { toGrams } from '@goldsilver/domain/money';
 import { type Statement, signStatement } from '@goldsilver/domain/reserves';
-import { sql } from 'kysely';
 import { LONGEST_COMMIT_MS } from '../../ledger/index.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/jobs.ts';
 import type { Services } from '../feature.ts';
-import { barsInVault, readCover } from '../vault/index.ts';
+import { readCover } from '../vault/index.ts';
 import { buildTree } from './build-tree.ts';
+import { listBars } from './list-bars.ts';
 import { NOTHING_SEALED, sealPostings } from './seal-postings.ts';
 import { signingSecret } from './signing-key.ts';
 
@@ -18,17 +18,6 @@ export async function latestStatement(db: Db): Promise<Statement | undefined> {
   return (
     await db.selectFrom('reserve_statements').select('statement').orderBy('date', 'desc').limit(1).executeTakeFirst()
   )?.statement;
-}
-
-/** Numbered bars one by one, and the receipts of metal that came in without a number. */
-async function listBars(db: Db, metal: Metal): Promise<Statement['items'][number]['bars']> {
-  const { rows } = await sql<{ serial: string | null; milligrams: bigint; receipt: string }>`
-    select serial, milligrams, receipt from (${barsInVault}) bars where metal = ${metal}
-    union all
-    select null, sum(milligrams)::int8, receipt from vault_movements where metal = ${metal} and serial is null and milligrams > 0 group by receipt`.execute(
-    db,
-  );
-  return rows.map(({ serial, milligrams, receipt }) => ({ serial, receipt, grams: toGrams(milligrams) }));
 }
 
 /** The first run after Tehran's midnight reads one snapshot, and takes no lock that a trade wants. */
@@ -54,7 +43,7 @@ export const publishStatement: Job<Services> = {
             owedGrams: toGrams(owed),
             heldGrams: toGrams(held),
             root: root.hash,
-            bars: await listBars(trx, metal),
+            bars: await listBars(trx, metal, held),
           });
         }
         const sealedUntil = new Date(now.getTime() - LONGEST_COMMIT_MS);

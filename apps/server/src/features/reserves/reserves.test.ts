@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { signStatement, verifyProof } from '@goldsilver/domain/reserves';
 import { sql } from 'kysely';
@@ -67,12 +67,55 @@ test("another customer's proof fails, even relabelled", async () => {
   ]);
 });
 
-test('an auditor verifies a saved proof with no server', () => {
+function audit(text, ...options) {
   const file = `${server.env.DATA_DIR}/proof.json`;
-  writeFileSync(file, JSON.stringify(proof));
-  expect(
-    String(execFileSync(process.execPath, [MAIN, 'books', 'verify-proof', file, '--key', proof.statement.publicKey])),
-  ).toContain('3.000 g of gold');
+  writeFileSync(file, text);
+  const { status, stdout, stderr } = spawnSync(process.execPath, [MAIN, 'books', 'verify-proof', file, ...options]);
+  return [status, `${stdout}${stderr}`];
+}
+
+test('an auditor verifies a saved proof with no server, and is told when the signer went unchecked', () => {
+  const { publicKey } = proof.statement;
+  expect(audit(JSON.stringify(proof), '--key', publicKey, '--customer', trader.id)).toEqual([
+    0,
+    `Customer ${trader.id} was counted on 2032-01-02 with 3.000 g of gold and 0.000 g of silver.\nSigned by ${publicKey}\n`,
+  ]);
+  expect(audit(JSON.stringify(proof))).toEqual([0, expect.stringContaining('Anyone can sign a statement')]);
+});
+
+test("the auditor's command fails with the cause", () => {
+  const forged = structuredClone(proof);
+  shift(forged.parts[0], 1n);
+  expect([
+    audit(JSON.stringify(forged)),
+    audit(JSON.stringify(proof), '--key', 'ab'.repeat(32)),
+    audit('<html>'),
+  ]).toEqual([
+    [1, 'The proof fails: the balance is not in the published total.\n'],
+    [1, 'The proof fails: the statement is not signed by that key.\n'],
+    [1, expect.stringContaining('not valid JSON')],
+  ]);
+});
+
+test("the vault's list adds up to what is held, after metal has left", async () => {
+  const operator = await server.operator();
+  for (const movement of [
+    { direction: 'in', weightGrams: '100', receipt: 'R-1', serial: 'S-1' },
+    { direction: 'in', weightGrams: '50', receipt: 'R-2' },
+    { direction: 'out', weightGrams: '1000000', receipt: 'R-3' },
+  ])
+    await server.approve(
+      await operator.post('/operator/vault/movements', { metal: 'gold', purity: 750, costRial: '0', ...movement }),
+    );
+  await server.passSeconds(86_400);
+  expect((await server.visitor.get('/reserves')).items[0]).toMatchObject({
+    heldGrams: '678.000',
+    bars: [
+      { serial: 'S-1', receipt: 'R-1', grams: '100.000' },
+      { serial: null, receipt: 'R-2', grams: '50.000' },
+      { serial: null, receipt: 'Sample', grams: '528.000' },
+    ],
+  });
 });
 
 test('an edited old posting breaks its seal, and past statements stay available', async () => {
