@@ -18,7 +18,10 @@ export async function loadClosedMarketCaps(
   userIds: string[],
   { settings }: Moment,
 ): Promise<CountClosedTrade> {
-  const closedSince = market.gold?.closed_since ?? market.silver?.closed_since;
+  // A metal whose feed has died still carries an earlier closing.
+  const [closedSince] = Object.values(market)
+    .flatMap(({ closed_since }) => closed_since ?? [])
+    .sort((a, b) => b.getTime() - a.getTime());
   if (!closedSince) return () => undefined;
   const { rows } = await sql<{ user_id: string; value_rial: Rial }>`
     insert into closed_market_trades select ${closedSince}, unnest(${[...new Set([DEALER, ...userIds])]}::uuid[]), 0

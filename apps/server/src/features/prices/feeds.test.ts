@@ -67,6 +67,22 @@ test('while the source market is shut, the dealer quotes wider, under a cap', as
   });
 });
 
+test("the cap starts afresh at each closing, even when the other metal's price was left at an earlier one", async () => {
+  await server.setting('prices.silverSource', 'navasan');
+  await server.setting('prices.silverSymbol', 'silver');
+  await server.price(9_027_000, 8_973_000, 'silver');
+  const trader = await server.trader({ rial: '100000000' });
+  for (const day of ['2030-01-12', '2030-01-13']) {
+    source.toman += 1_000;
+    await server.moveClock(`${day}T16:29:00Z`);
+    await server.moveClock(`${day}T18:00:00Z`);
+    await trader.post('/orders', order('buy', { grams: '1' }, 'silver'));
+    await server.setting('prices.goldSource', 'console');
+  }
+  expect(await trader.refused('/orders', order('buy', { grams: '1' }, 'silver'))).toMatchObject({ leftRial: '889800' });
+  await server.setting('prices.silverSource', 'console');
+});
+
 test("the dealer's own feed pushes the specification's record, with its key", async () => {
   await server.setting('prices.goldSource', 'push');
   const record = { metal: 'gold', buy: 9_010_000, sell: 8_960_000, at: server.services.clock.now() };
