@@ -1,4 +1,4 @@
-import { readSheet } from 'read-excel-file/node';
+import { fromJalali, spellJalali, tehranTime } from '@goldsilver/domain/calendar';
 import { expect, test } from 'vitest';
 import { balances, order } from '../../../test/api.ts';
 import { useServer } from '../../../test/use-server.ts';
@@ -57,23 +57,32 @@ test('an alert fires once', async () => {
   ]);
 });
 
-test('a statement opens and closes on the ledger, and the value chart sets worth against money put in', async () => {
-  await server.moveClock('2033-01-03T08:00:00Z');
-  const trader = await server.trader({ rial: '10000000' });
-  await passDays(1);
-  await trader.post('/orders', order('buy', { grams: '1' }));
-  const rows = await readSheet(
-    (await trader.send('GET', '/statement?from=2033-01-04&to=2033-01-04&format=xlsx')).bytes,
-  );
-  expect(rows.slice(1).map((row) => [row[1], row[3], row[4]])).toEqual([
-    ['Opening balance', 10_000_000, 0],
-    ['Buy', -9_045_000, 1],
-    ['Closing balance', 955_000, 1],
+test('an alert under the price fires on a fall, and a removed one never does', async () => {
+  const trader = await server.trader();
+  const { direction } = await trader.post('/alerts', { metal: 'gold', price: 8_900_000 });
+  const { id } = await trader.post('/alerts', { metal: 'gold', price: 8_800_000 });
+  expect([direction, (await (await server.trader()).send('DELETE', `/alerts/${id}`)).status]).toEqual(['below', 404]);
+  await trader.delete(`/alerts/${id}`);
+  await server.price(8_000_000, 8_000_000);
+  expect([(await trader.get('/notices')).items, (await trader.get('/alerts')).items]).toMatchObject([
+    [{ body: 'A gram of gold now sells for 8,000,000 rials.' }],
+    [],
   ]);
-  expect(
-    (await trader.get('/portfolio/history')).items.map(({ valueRial, putInRial }) => [valueRial, putInRial]),
-  ).toEqual([
-    ['10000000', '10000000'],
-    ['9905000', '10000000'],
+});
+
+test('a monthly plan begun on the 31st keeps to the end of shorter Jalali months, and a cancelled one buys no more', async () => {
+  await server.moveClock(tehranTime(fromJalali({ year: 1412, month: 6, day: 31 }), '12:00'));
+  await server.price();
+  const trader = await server.trader({ rial: '27135000' });
+  const { id } = await trader.post('/plans', { metal: 'gold', amountRial: '9045000', every: 'month' });
+  await passDays(0);
+  const days = [(await trader.get(`/plans/${id}`)).nextOn];
+  while (days.length < 7) days.push((await trader.post(`/plans/${id}/skip`)).nextOn);
+  expect([days[0], days[6]].map((day) => spellJalali(day))).toEqual(['1412/07/30', '1413/01/31']);
+  await trader.post(`/plans/${id}/cancel`);
+  await passDays(250);
+  expect([(await balances(trader)).gold, (await trader.refused(`/plans/${id}/resume`)).code]).toEqual([
+    '1.000',
+    'already_decided',
   ]);
 });

@@ -7,6 +7,8 @@ import { DAILY, loadMarket, readCandles } from '../prices/index.ts';
 import { type Amounts, sumsByAsset } from './read-statement.ts';
 
 const DAYS_SHOWN = 365;
+/** Longer than any run of holidays, which have no candle. */
+const LOOK_BACK_DAYS = 30;
 
 /**
  * Net worth at the end of each day, against what was put in. Trades and facilities only change the form of savings;
@@ -25,13 +27,20 @@ export async function readValueHistory(
   const [market, changes] = [await loadMarket(db), Map.groupBy(rows, ({ day }) => day)];
   const closes = async (metal: Metal): Promise<Map<Day, bigint>> =>
     new Map(
-      (await readCandles(db, metal, { days: daysBetween(first.day, tehranDay(now)) + 1, minutes: DAILY }, now)).map(
-        ({ t, close }) => [tehranDay(t), close],
-      ),
+      (
+        await readCandles(
+          db,
+          metal,
+          { days: daysBetween(first.day, tehranDay(now)) + LOOK_BACK_DAYS, minutes: DAILY },
+          now,
+        )
+      ).map(({ t, close }) => [tehranDay(t), close]),
     );
   const history = { gold: await closes('gold'), silver: await closes('silver') };
+  const opening = (metal: Metal): bigint =>
+    [...history[metal]].findLast(([day]) => day <= first.day)?.[1] ?? market[metal]?.sell ?? 0n;
 
-  const price = { gold: market.gold?.sell ?? 0n, silver: market.silver?.sell ?? 0n };
+  const price = { gold: opening('gold'), silver: opening('silver') };
   const priced = (amounts: Amounts): Rial =>
     amounts.rial + sum(metals.map((metal) => worth(amounts[metal], price[metal])));
   const held = { rial: 0n, gold: 0n, silver: 0n };
