@@ -1,44 +1,10 @@
-import type { Language } from '@goldsilver/domain/format';
-import { bankOfCard, bankOfSheba } from '@goldsilver/domain/identifiers';
 import { sql } from 'kysely';
-import { z } from 'zod';
-import { wire } from '../../platform/api/fields.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import type { Keyring } from '../../platform/keyring.ts';
 import { notFound, type Refusal, refuse } from '../../platform/refusal.ts';
 import type { Card } from './tables.ts';
 
 export const CARD_PURPOSE = 'card number';
-
-export const cardSchema = z
-  .object({
-    id: wire.id,
-    cardNumberMasked: z.string(),
-    iban: z.string(),
-    bankName: z.string(),
-    verified: z.boolean(),
-    state: z.enum(['review', 'verified', 'rejected']),
-    note: z.string().nullable(),
-    removed: z.boolean(),
-  })
-  .meta({ id: 'Card' });
-
-export function cardView(
-  { id, masked, iban, state, note, removed_at }: Card,
-  language: Language,
-): z.infer<typeof cardSchema> {
-  const bank = bankOfSheba(iban) ?? bankOfCard(masked) ?? { en: 'Bank', fa: 'بانک' };
-  return {
-    id,
-    cardNumberMasked: masked,
-    iban,
-    bankName: bank[language],
-    verified: state === 'verified',
-    state,
-    note,
-    removed: removed_at !== null,
-  };
-}
 
 export function listCards(db: Db, userId: string): Promise<Card[]> {
   return db
@@ -48,10 +14,6 @@ export function listCards(db: Db, userId: string): Promise<Card[]> {
     .where('removed_at', 'is', null)
     .orderBy('id', 'desc')
     .execute();
-}
-
-export function findCard(db: Db, userId: string, id: string): Promise<Card | undefined> {
-  return db.selectFrom('bank_cards').selectAll().where('id', '=', id).where('user_id', '=', userId).executeTakeFirst();
 }
 
 /** A customer's card, if money may move through it. */

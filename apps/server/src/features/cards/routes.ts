@@ -1,16 +1,14 @@
-import { sql } from 'kysely';
-import { done, idParams, reasonBody } from '../../platform/api/fields.ts';
-import { column } from '../../platform/api/list-columns.ts';
-import { listRoute } from '../../platform/api/list-route.ts';
+import { done, idParams } from '../../platform/api/fields.ts';
+import { getOwned } from '../../platform/api/own-routes.ts';
 import { pageOf } from '../../platform/api/page.ts';
-import { type Api, languageOf, route, type SignedInOperator } from '../../platform/api/routes.ts';
-import { audited } from '../../platform/audited.ts';
-import { notify } from '../../platform/outbox.ts';
-import { alreadyDecided, notFound } from '../../platform/refusal.ts';
+import { type Api, languageOf, route } from '../../platform/api/routes.ts';
+import { notFound } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { historyQuery, listTransactions, transactionSchema } from '../portfolio/index.ts';
 import { addCard, cardRequest } from './add-card.ts';
-import { cardSchema, cardView, findCard, listCards } from './read-cards.ts';
+import { cardSchema, cardView } from './card-view.ts';
+import { operatorRoutes } from './operator-routes.ts';
+import { listCards } from './read-cards.ts';
 
 export function routes(api: Api, services: Services): void {
   const { db, clock } = services;
@@ -34,7 +32,7 @@ export function routes(api: Api, services: Services): void {
       response: { 200: pageOf(transactionSchema) },
     }),
     async ({ customer, params, query }) => {
-      if (!(await findCard(db, customer.id, params.id))) throw notFound();
+      await getOwned(db, 'bank_cards', params.id, customer.id);
       return listTransactions(db, customer.id, { ...query, cardId: params.id });
     },
   );
@@ -54,61 +52,5 @@ export function routes(api: Api, services: Services): void {
     },
   );
 
-  listRoute(api, services, {
-    url: '/operator/cards',
-    roles: ['compliance'],
-    summary: 'Cards',
-    columns: {
-      fullName: column.customer,
-      nationalId: column.code('National ID', 'کد ملی'),
-      masked: column.code('Card', 'کارت'),
-      iban: column.code('Sheba', 'شبا'),
-      state: column.state({
-        review: { en: 'Waiting', fa: 'در انتظار' },
-        verified: { en: 'Verified', fa: 'تأییدشده' },
-        rejected: { en: 'Rejected', fa: 'ردشده' },
-      }),
-      createdAt: column.time,
-      customerId: column.hidden,
-    },
-    source:
-      () => sql`select card.id, full_name as "fullName", national_id as "nationalId", masked, iban, state, card.created_at as "createdAt", user_id as "customerId"
-      from bank_cards card join users on users.id = user_id where removed_at is null`,
-  });
-
-  const review = (
-    operator: SignedInOperator,
-    id: string,
-    after: { state: 'verified' | 'rejected'; note?: string },
-  ): Promise<Record<string, never>> =>
-    audited(services, operator, 'cards.review', async (trx, now) => {
-      const card = await trx
-        .updateTable('bank_cards')
-        .set(after)
-        .where('id', '=', id)
-        .where('state', '=', 'review')
-        .returningAll()
-        .executeTakeFirstOrThrow(alreadyDecided);
-      const title =
-        after.state === 'verified'
-          ? { en: 'Your card is verified', fa: 'کارت شما تأیید شد' }
-          : { en: 'Your card was not accepted', fa: 'کارت شما تأیید نشد' };
-      const body = after.note
-        ? { en: after.note, fa: after.note }
-        : { en: 'You can now deposit and withdraw with it.', fa: 'اکنون می‌توانید با آن واریز و برداشت کنید.' };
-      await notify(trx, { userId: card.user_id, kind: 'cards', title, body, link: '/cards' }, now);
-      return { subjectId: card.user_id, before: { id, state: 'review' }, after };
-    });
-
-  api.post(
-    '/operator/cards/:id/verify',
-    route(['compliance'], 'Verify a card by hand', { params: idParams, response: done }),
-    ({ params, operator }) => review(operator, params.id, { state: 'verified' }),
-  );
-
-  api.post(
-    '/operator/cards/:id/reject',
-    route(['compliance'], 'Reject a card', { params: idParams, body: reasonBody, response: done }),
-    ({ params, body, operator }) => review(operator, params.id, { state: 'rejected', note: body.reason }),
-  );
+  operatorRoutes(api, services);
 }

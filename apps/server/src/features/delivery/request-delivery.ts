@@ -1,52 +1,18 @@
 import { randomInt } from 'node:crypto';
 import { formatGrams, metalName } from '@goldsilver/domain/format';
-import { divideUp, type Metal, MILLIGRAMS_PER_GRAM, type Milligrams, toGrams } from '@goldsilver/domain/money';
+import { divideUp, type Metal, MILLIGRAMS_PER_GRAM, type Milligrams } from '@goldsilver/domain/money';
 import { z } from 'zod';
 import { belowMinimum, type Changes, defineCommand } from '../../ledger/index.ts';
-import { field, reached, timelineSchema, wire } from '../../platform/api/fields.ts';
+import { field, reached } from '../../platform/api/fields.ts';
 import type { Refusal } from '../../platform/refusal.ts';
 import type { Settings } from '../../platform/settings.ts';
-import { addressRequest, addressSchema, loadAddressSaver } from '../addresses/index.ts';
+import { addressRequest, loadAddressSaver } from '../addresses/index.ts';
 import { loadMarket, loadServiceHalt, type Market } from '../prices/index.ts';
+import { type DeliveryView, deliveryView } from './delivery-view.ts';
 import { deliveryFee, goldMinimum, silverMinimumUnits, silverUnit } from './settings.ts';
-import { type Delivery, deliveryStates } from './tables.ts';
+import type { Delivery } from './tables.ts';
 
 export const deliveryRequest = z.object({ metal: field.metal, grams: field.grams, address: addressRequest });
-
-export const deliverySchema = z
-  .object({
-    id: wire.id,
-    state: z.enum(deliveryStates),
-    metal: wire.metal,
-    grams: wire.grams,
-    feeRial: wire.rial,
-    address: addressSchema,
-    handoverCode: z.string().nullable().meta({ description: 'While it is on its way' }),
-    serials: z.string().nullable(),
-    shipmentCode: z.string().nullable(),
-    timeline: timelineSchema,
-    createdAt: wire.instant,
-  })
-  .meta({ id: 'Delivery' });
-
-export type DeliveryView = z.infer<typeof deliverySchema>;
-
-export function deliveryView(row: Delivery): DeliveryView {
-  const { id, state, metal, address, serials, timeline } = row;
-  return {
-    id,
-    state,
-    metal,
-    address,
-    serials,
-    timeline,
-    grams: toGrams(row.milligrams),
-    feeRial: String(row.fee_rial),
-    handoverCode: state === 'shipped' ? row.handover_code : null,
-    shipmentCode: row.shipment_code,
-    createdAt: row.created_at.toISOString(),
-  };
-}
 
 /** Gold's minimum is in grams; silver's is in units whose weight the operator confirms. */
 export function minimumDelivery(metal: Metal, settings: Settings): Milligrams {

@@ -8,7 +8,8 @@ import { alreadyDecided, Refusal } from '../../platform/refusal.ts';
 import { type CountClosedTrade, loadClosedMarketCaps, tradablePrice } from '../prices/index.ts';
 import { commissionRate, minimumOrder, postTrade } from '../trading/index.ts';
 import { type Applicant, eligibility, loadApplicant, notEligible } from './eligibility.ts';
-import { type FacilityView, facilityView, getFacility, type Scheduled, scheduleFrom } from './read-facility.ts';
+import { type FacilityView, facilityView } from './facility-view.ts';
+import { getFacility, type Scheduled, scheduleFrom } from './read-facility.ts';
 import type { Facility } from './tables.ts';
 
 export const facilityRequest = z.object({

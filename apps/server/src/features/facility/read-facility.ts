@@ -1,33 +1,12 @@
 import { tehranDay } from '@goldsilver/domain/calendar';
 import { instalmentSchedule } from '@goldsilver/domain/facility';
-import { type Rial, sum, toGrams } from '@goldsilver/domain/money';
-import { z } from 'zod';
-import { wire } from '../../platform/api/fields.ts';
+import { type Rial, sum } from '@goldsilver/domain/money';
+import { readTotals } from '../../ledger/index.ts';
 import { getOwned } from '../../platform/api/own-routes.ts';
 import type { Db } from '../../platform/database/tables.ts';
-import { type Facility, facilityStates, type InstalmentRow } from './tables.ts';
+import type { Facility, InstalmentRow } from './tables.ts';
 
 export type Scheduled = Facility & { instalments: InstalmentRow[] };
-
-export const facilitySchema = z
-  .object({
-    id: wire.id,
-    state: z.enum(facilityStates),
-    metal: wire.metal,
-    grams: wire.grams,
-    lockedGrams: wire.grams,
-    principalRial: wire.rial,
-    owedRial: wire.rial,
-    termMonths: z.int(),
-    note: z.string().nullable(),
-    createdAt: wire.instant,
-    instalments: z.array(
-      z.object({ dueDate: wire.day, amountRial: wire.rial, owedRial: wire.rial, paidAt: wire.instant.nullable() }),
-    ),
-  })
-  .meta({ id: 'Facility' });
-
-export type FacilityView = z.infer<typeof facilitySchema>;
 
 export function owedOn(instalments: InstalmentRow[]): Rial {
   return sum(instalments.map(({ amount_rial, paid_rial }) => amount_rial - paid_rial));
@@ -59,25 +38,7 @@ export async function getFacility(db: Db, id: string, userId: string): Promise<S
   return withInstalments(db, await getOwned(db, 'facilities', id, userId));
 }
 
-/** Until approval, the dates are those that approval today would give. */
-export function facilityView(facility: Scheduled, now: Date): FacilityView {
-  const instalments = facility.state === 'requested' ? scheduleFrom(facility, now) : facility.instalments;
-  return {
-    id: facility.id,
-    state: facility.state,
-    metal: facility.metal,
-    grams: toGrams(facility.milligrams),
-    lockedGrams: toGrams(facility.locked),
-    principalRial: String(facility.principal_rial),
-    owedRial: String(owedOn(facility.instalments)),
-    termMonths: facility.term_months,
-    note: facility.note,
-    createdAt: facility.created_at.toISOString(),
-    instalments: instalments.map((row) => ({
-      dueDate: row.due_date,
-      amountRial: String(row.amount_rial),
-      owedRial: String(owedOn([row])),
-      paidAt: row.paid_at?.toISOString() ?? null,
-    })),
-  };
+/** What all customers owe together. */
+export async function readLent(db: Db): Promise<Rial> {
+  return -(await readTotals(db))('debt', 'rial');
 }

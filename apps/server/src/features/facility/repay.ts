@@ -4,8 +4,9 @@ import { type Changes, defineCommand, line } from '../../ledger/index.ts';
 import { alreadyDecided, Refusal, refuse } from '../../platform/refusal.ts';
 import { loadMarket, type Market, tradablePrice } from '../prices/index.ts';
 import { commissionRate, postTrade } from '../trading/index.ts';
+import { type FacilityView, facilityView } from './facility-view.ts';
 import type { AboutFacility } from './open-facility.ts';
-import { type FacilityView, facilityView, getFacility, owedOn, type Scheduled } from './read-facility.ts';
+import { getFacility, owedOn, type Scheduled } from './read-facility.ts';
 
 /** Pays from the wallet, oldest instalment first, and unlocks the metal with the last rial. It updates `facility` in place. */
 export function repay(changes: Changes, facility: Scheduled, amountRial: Rial): void {

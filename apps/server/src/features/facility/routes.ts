@@ -1,56 +1,20 @@
-import { tehranDay } from '@goldsilver/domain/calendar';
-import { sql } from 'kysely';
 import { z } from 'zod';
-import { customerCaller, operatorCaller, readBalances, readTotals } from '../../ledger/index.ts';
-import { idParams, reasonBody, wire } from '../../platform/api/fields.ts';
-import { column } from '../../platform/api/list-columns.ts';
-import { listRoute } from '../../platform/api/list-route.ts';
-import { getOwned, ownRoutes } from '../../platform/api/own-routes.ts';
+import { customerCaller, readBalances } from '../../ledger/index.ts';
+import { idParams, wire } from '../../platform/api/fields.ts';
+import { ownRoutes } from '../../platform/api/own-routes.ts';
 import { type Api, languageOf, needsConfirmation, needsRequestId, route } from '../../platform/api/routes.ts';
 import { notFound } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { eligibility, loadApplicant } from './eligibility.ts';
-import {
-  type AboutFacility,
-  approveFacility,
-  facilityRequest,
-  rejectFacility,
-  requestFacility,
-} from './open-facility.ts';
-import { facilitySchema, facilityView, withInstalments } from './read-facility.ts';
-import { payFacility, sellCollateral } from './repay.ts';
-import { dealerCap } from './settings.ts';
-
-const columns = {
-  fullName: column.customer,
-  metal: column.metal,
-  locked: column.grams('Locked grams', 'گرم مسدود'),
-  principalRial: column.amount,
-  termMonths: column.count('Months', 'ماه'),
-  owedRial: column.rial('Owed', 'مانده'),
-  arrearsRial: column.rial('Arrears', 'معوق'),
-  standing: column.choice('Payments', 'پرداخت', {
-    late: { en: 'In arrears', fa: 'معوق' },
-    current: { en: 'Up to date', fa: 'بدون تأخیر' },
-  }),
-  state: column.state({
-    requested: { en: 'Requested', fa: 'درخواست‌شده' },
-    active: { en: 'Active', fa: 'فعال' },
-    defaulted: { en: 'Defaulted', fa: 'نکول' },
-    repaid: { en: 'Repaid', fa: 'تسویه‌شده' },
-    rejected: { en: 'Rejected', fa: 'ردشده' },
-  }),
-  customerId: column.hidden,
-};
+import { facilitySchema, facilityView } from './facility-view.ts';
+import { facilityRequest, rejectFacility, requestFacility } from './open-facility.ts';
+import { operatorRoutes } from './operator-routes.ts';
+import { readLent, withInstalments } from './read-facility.ts';
+import { payFacility } from './repay.ts';
 
 export function routes(api: Api, services: Services): void {
   const { db, clock, settings, runner } = services;
   const response = { 200: facilitySchema };
-  const about = async (id: string): Promise<AboutFacility> => ({
-    id,
-    userId: (await getOwned(db, 'facilities', id)).user_id,
-  });
-  const lent = async (): Promise<bigint> => -(await readTotals(db))('debt', 'rial');
 
   ownRoutes(api, db, {
     url: '/facilities',
@@ -71,7 +35,10 @@ export function routes(api: Api, services: Services): void {
         readBalances(db, request.customer.id),
       ]);
       if (!balances) throw notFound();
-      const { limitRial, reasons } = eligibility(applicant, balances, await lent(), { now: clock.now(), settings });
+      const { limitRial, reasons } = eligibility(applicant, balances, await readLent(db), {
+        now: clock.now(),
+        settings,
+      });
       return { limitRial: String(limitRial), reasons: reasons.map((reason) => reason[languageOf(request)]) };
     },
   );
@@ -100,59 +67,5 @@ export function routes(api: Api, services: Services): void {
     (request) => runner.run(payFacility, { ...request.params, ...request.body }, customerCaller(request)),
   );
 
-  listRoute(api, services, {
-    url: '/operator/facilities',
-    roles: ['finance'],
-    summary: 'Facilities and their arrears',
-    columns,
-    source:
-      () => sql`select facility.id, full_name as "fullName", metal, locked, principal_rial as "principalRial", term_months as "termMonths", state, user_id as "customerId", owing.*,
-        case when "arrearsRial" > 0 then 'late' else 'current' end as standing
-      from facilities facility join users on users.id = user_id, lateral (
-        select sum(amount_rial - paid_rial) as "owedRial", sum(amount_rial - paid_rial) filter (where due_date < ${tehranDay(clock.now())}) as "arrearsRial"
-        from instalments where facility_id = facility.id) owing`,
-  });
-
-  api.get(
-    '/operator/facilities/exposure',
-    route(['finance'], 'All that is owed, against the cap', {
-      response: { 200: z.object({ owedRial: wire.rial, arrearsRial: wire.rial, capRial: wire.rial }) },
-    }),
-    async () => {
-      const late = db
-        .selectFrom('instalments')
-        .select(sql<string>`coalesce(sum(amount_rial - paid_rial), 0)`.as('arrearsRial'))
-        .where('paid_at', 'is', null)
-        .where('due_date', '<', tehranDay(clock.now()));
-      return {
-        ...(await late.executeTakeFirstOrThrow()),
-        owedRial: String(await lent()),
-        capRial: String(settings.get(dealerCap)),
-      };
-    },
-  );
-
-  api.post(
-    '/operator/facilities/:id/approve',
-    route(['finance'], 'Approve it at the price of this moment', { params: idParams, response }, needsRequestId),
-    async (request) => runner.run(approveFacility, await about(request.params.id), operatorCaller(request)),
-  );
-
-  api.post(
-    '/operator/facilities/:id/reject',
-    route(['finance'], 'Reject it', { params: idParams, body: reasonBody, response }, needsRequestId),
-    async (request) =>
-      runner.run(rejectFacility, { ...(await about(request.params.id)), ...request.body }, operatorCaller(request)),
-  );
-
-  api.post(
-    '/operator/facilities/:id/sell',
-    route(
-      ['finance'],
-      'Sell just enough of a defaulted facility to clear it',
-      { params: idParams, response },
-      needsRequestId,
-    ),
-    async (request) => runner.run(sellCollateral, await about(request.params.id), operatorCaller(request)),
-  );
+  operatorRoutes(api, services);
 }

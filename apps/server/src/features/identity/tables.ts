@@ -4,7 +4,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Migrations, Tables } from '../../platform/database/tables.ts';
 
 export const kycStates = ['none', 'pending', 'verified', 'rejected'] as const;
-export type KycState = (typeof kycStates)[number];
+type KycState = (typeof kycStates)[number];
 
 export type User = Selectable<Tables['users']>;
 

@@ -1,6 +1,6 @@
 import type { Feature } from '../feature.ts';
 import { measureQueue } from '../measure-queue.ts';
-import { checkMobile } from './decide-review.ts';
+import { checkMobile } from './check-mobile.ts';
 import { keyUses } from './key-uses.ts';
 import { routes } from './routes.ts';
 import { migrations } from './tables.ts';

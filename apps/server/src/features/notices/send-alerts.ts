@@ -3,19 +3,11 @@ import type { InferResult } from 'kysely';
 import pMap, { pMapSkip } from 'p-map';
 import { tallyAttempt, uncountAttempt } from '../../platform/attempts.ts';
 import type { Job } from '../../platform/jobs.ts';
-import { setting } from '../../platform/setting-kinds.ts';
 import type { Services } from '../feature.ts';
+import { alertsPerDay } from './settings.ts';
 
 const PAGE = 200;
 const AT_ONCE = 10;
-
-/** A customer can cause alerts at will, and each is paid for. Kinds are counted apart, so that one cannot drown another. */
-export const alertsPerDay = setting.integer(
-  'notices.alertsPerDay',
-  { en: 'SMS alerts of one kind for a customer in a day', fa: 'سقف روزانهٔ پیامک‌های هر نوع هشدار برای هر مشتری' },
-  30,
-  { min: 5, max: 10_000, money: false },
-);
 
 /** Sends the outbox's SMS, each at least once. One that no provider takes is tried for a day, and stays in the app's inbox. */
 export const sendAlerts: Job<Services> = {

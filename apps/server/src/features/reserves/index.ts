@@ -3,7 +3,7 @@ import { publishStatement } from './publish-statement.ts';
 import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
-export { proofSchema } from './routes.ts';
+export { proofSchema } from './proof-view.ts';
 export { findBrokenSeals } from './seal-postings.ts';
 export { reservesKeyOf } from './signing-key.ts';
 

@@ -2,23 +2,17 @@ import { addDays, tehranDay } from '@goldsilver/domain/calendar';
 import { toGrams } from '@goldsilver/domain/money';
 import { type Statement, signStatement } from '@goldsilver/domain/reserves';
 import { LONGEST_COMMIT_MS } from '../../ledger/index.ts';
-import type { Db } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/jobs.ts';
 import type { Services } from '../feature.ts';
 import { readCover } from '../vault/index.ts';
 import { buildTree } from './build-tree.ts';
 import { listBars } from './list-bars.ts';
+import { findStatement } from './read-reserves.ts';
 import { NOTHING_SEALED, sealPostings } from './seal-postings.ts';
 import { signingSecret } from './signing-key.ts';
 
 /** Statements stay for good. What is needed to make a customer's proof is large, and stays this long. */
 const PROOF_DAYS = 7;
-
-export async function latestStatement(db: Db): Promise<Statement | undefined> {
-  return (
-    await db.selectFrom('reserve_statements').select('statement').orderBy('date', 'desc').limit(1).executeTakeFirst()
-  )?.statement;
-}
 
 /** The first run after Tehran's midnight reads one snapshot, and takes no lock that a trade wants. */
 export const publishStatement: Job<Services> = {
@@ -26,7 +20,7 @@ export const publishStatement: Job<Services> = {
   everySeconds: 60,
   async run({ db, clock, keys }) {
     const now = clock.now();
-    const [date, previous] = [tehranDay(now), await latestStatement(db)];
+    const [date, previous] = [tehranDay(now), await findStatement(db)];
     if (previous && previous.date >= date) return;
 
     await db

@@ -2,45 +2,17 @@ import { addDays, addJalaliMonths, type Day, daysBetween, tehranDay } from '@gol
 import { milligramsFor } from '@goldsilver/domain/money';
 import { z } from 'zod';
 import { belowMinimum, defineCommand } from '../../ledger/index.ts';
-import { field, wire } from '../../platform/api/fields.ts';
+import { field } from '../../platform/api/fields.ts';
 import { getOwned } from '../../platform/api/own-routes.ts';
-import { alreadyDecided, type Refusal, refuse } from '../../platform/refusal.ts';
+import { alreadyDecided } from '../../platform/refusal.ts';
 import { loadMarket, type Market } from '../prices/index.ts';
 import { commissionRate, minimumOrder } from '../trading/index.ts';
-import { type Plan, planStates } from './tables.ts';
+import { type PlanView, planView } from './plan-view.ts';
+import { MAX_EACH, tooMany } from './refusals.ts';
+import { type Plan, planPeriods } from './tables.ts';
 
-export const MAX_EACH = 20;
-
-export const planRequest = z.object({ metal: field.metal, amountRial: field.rial, every: z.enum(['week', 'month']) });
+export const planRequest = z.object({ metal: field.metal, amountRial: field.rial, every: z.enum(planPeriods) });
 export const planActions = ['pause', 'resume', 'skip', 'cancel'] as const;
-export const planSchema = z
-  .object({
-    id: wire.id,
-    metal: wire.metal,
-    amountRial: wire.rial,
-    every: planRequest.shape.every,
-    nextOn: wire.day,
-    state: z.enum(planStates),
-    lastResult: z.enum(['bought', 'short']).nullable(),
-  })
-  .meta({ id: 'Plan' });
-type PlanView = z.infer<typeof planSchema>;
-
-export function planView({ id, metal, amount_rial, every, next_on, state, last_result }: Plan): PlanView {
-  return { id, metal, every, state, amountRial: String(amount_rial), nextOn: next_on, lastResult: last_result };
-}
-
-export function tooMany(): Refusal {
-  return refuse(
-    422,
-    'too_many',
-    {
-      en: 'You can have twenty at most. Remove one first.',
-      fa: 'حداکثر بیست مورد می‌توانید داشته باشید. ابتدا یکی را حذف کنید.',
-    },
-    { maximum: MAX_EACH },
-  );
-}
 
 /** Counted from the start, so that a plan begun on the 31st returns to it after a shorter month. */
 export function dayAfter({ every, starts_on }: Plan, day: Day): Day {

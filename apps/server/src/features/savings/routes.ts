@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { customerCaller, lockCustomer } from '../../ledger/index.ts';
-import { done, field, idParams, wire } from '../../platform/api/fields.ts';
+import { customerCaller } from '../../ledger/index.ts';
+import { done, idParams, wire } from '../../platform/api/fields.ts';
 import { getOwned, ownRoutes } from '../../platform/api/own-routes.ts';
 import { type Api, needsConfirmation, needsRequestId, route } from '../../platform/api/routes.ts';
-import { countAttempt } from '../../platform/attempts.ts';
-import { newId } from '../../platform/ids.ts';
 import type { Services } from '../feature.ts';
-import { loadMarket } from '../prices/index.ts';
-import { changePlan, MAX_EACH, planActions, planRequest, planSchema, planView, startPlan, tooMany } from './plans.ts';
+import { planSchema, planView } from './plan-view.ts';
+import { changePlan, planActions, planRequest, startPlan } from './plans.ts';
+import { alertRequest, setAlert } from './set-alert.ts';
 import type { PriceAlert } from './tables.ts';
 
 const alertSchema = z
@@ -15,7 +14,8 @@ const alertSchema = z
   .meta({ id: 'PriceAlert' });
 const alertView = (alert: PriceAlert): z.infer<typeof alertSchema> => ({ ...alert, price: Number(alert.price) });
 
-export function routes(api: Api, { db, clock, runner }: Services): void {
+export function routes(api: Api, services: Services): void {
+  const { db, runner } = services;
   const response = { 200: planSchema };
 
   ownRoutes(api, db, {
@@ -59,25 +59,10 @@ export function routes(api: Api, { db, clock, runner }: Services): void {
   api.post(
     '/alerts',
     route('customer', 'Be told once when the sell price reaches a figure', {
-      body: z.object({ metal: field.metal, price: field.price }),
+      body: alertRequest,
       response: { 200: alertSchema },
     }),
-    async ({ customer, body }) => {
-      // Each alert costs an SMS.
-      await countAttempt(db, { key: `alerts ${customer.id}`, most: 2 * MAX_EACH, minutes: 24 * 60 }, clock.now());
-      const direction = body.price > ((await loadMarket(db))[body.metal]?.sell ?? 0n) ? 'above' : 'below';
-      const alert = { id: newId(clock.now()), user_id: customer.id, direction, ...body } as const;
-      await db.transaction().execute(async (trx) => {
-        await lockCustomer(trx, customer.id);
-        if (
-          (await trx.selectFrom('price_alerts').select('id').where('user_id', '=', customer.id).execute()).length >=
-          MAX_EACH
-        )
-          throw tooMany();
-        await trx.insertInto('price_alerts').values(alert).execute();
-      });
-      return alertView(alert);
-    },
+    async ({ customer, body }) => alertView(await setAlert(services, customer.id, body)),
   );
 
   api.delete(

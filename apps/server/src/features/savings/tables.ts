@@ -2,6 +2,7 @@ import type { Day } from '@goldsilver/domain/calendar';
 import type { Metal, PricePerGram, Rial } from '@goldsilver/domain/money';
 import type { Migrations } from '../../platform/database/tables.ts';
 
+export const planPeriods = ['week', 'month'] as const;
 export const planStates = ['active', 'paused', 'cancelled'] as const;
 
 export interface Plan {
@@ -9,7 +10,7 @@ export interface Plan {
   user_id: string;
   metal: Metal;
   amount_rial: Rial;
-  every: 'week' | 'month';
+  every: (typeof planPeriods)[number];
   starts_on: Day;
   next_on: Day;
   state: (typeof planStates)[number];

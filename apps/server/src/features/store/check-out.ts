@@ -7,7 +7,8 @@ import type { Db } from '../../platform/database/tables.ts';
 import { notFound, Refusal, refuse } from '../../platform/refusal.ts';
 import { addressRequest, loadAddressSaver } from '../addresses/index.ts';
 import { loadMarket, loadServiceHalt, type Market, tradablePrice } from '../prices/index.ts';
-import { itemTotal, priceProduct, type StoreOrderView, storeOrderView } from './read-store.ts';
+import { type StoreOrderView, storeOrderView } from './order-view.ts';
+import { itemTotal, priceProduct } from './read-store.ts';
 import type { Product, StoreItem, StoreOrder } from './tables.ts';
 
 export const checkoutRequest = z.object({

@@ -4,7 +4,8 @@ import { reached } from '../../platform/api/fields.ts';
 import { getOwned } from '../../platform/api/own-routes.ts';
 import { alreadyDecided, refuse } from '../../platform/refusal.ts';
 import { lockProducts, paymentLines } from './check-out.ts';
-import { customerCanCancel, type FullOrder, type StoreOrderView, storeOrderView, withItems } from './read-store.ts';
+import { type StoreOrderView, storeOrderView } from './order-view.ts';
+import { customerCanCancel, type FullOrder, withItems } from './read-store.ts';
 import type { Product, StoreOrder } from './tables.ts';
 
 type Next = Exclude<StoreOrder['state'], 'paid'>;

@@ -13,7 +13,8 @@ import { dealerName } from '../settings/index.ts';
 import { checkOut, checkoutRequest } from './check-out.ts';
 import { moveStoreOrder } from './move-order.ts';
 import { sendOrderPaper } from './order-papers.ts';
-import { storeOrderSchema, storeOrderView, withItems } from './read-store.ts';
+import { storeOrderSchema, storeOrderView } from './order-view.ts';
+import { withItems } from './read-store.ts';
 
 const move = z.union([
   z.object({ state: z.enum(['packed', 'delivered', 'cancelled']) }),

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { field, wire } from '../../platform/api/fields.ts';
-import { mapPage, type Page, type PageRequest, readOwnPage } from '../../platform/api/page.ts';
+import { mapPage, type Page, type PageRequest, pageOf, pageQuery, readOwnPage } from '../../platform/api/page.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { newId } from '../../platform/ids.ts';
 import { notify } from '../../platform/outbox.ts';
@@ -11,6 +11,7 @@ export const messageRequest = z.object({ text: field.text(4_000) });
 export const messageSchema = z
   .object({ id: wire.id, fromOperator: z.boolean(), text: z.string(), sentAt: wire.instant })
   .meta({ id: 'ChatMessage' });
+export const chatPage = { querystring: pageQuery, response: { 200: pageOf(messageSchema) } };
 type MessageView = z.infer<typeof messageSchema>;
 
 function messageView({ id, operator_id, text, sent_at }: ChatMessage): MessageView {

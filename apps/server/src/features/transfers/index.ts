@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@goldsilver/domain/calendar';
 import type { Feature, Queue } from '../feature.ts';
 import { measureQueue } from '../measure-queue.ts';
+import { followTransfers, transferRefusal } from './conclude-transfer.ts';
 import { routes } from './routes.ts';
 import { alertMinutes, operatorRunEnabled } from './settings.ts';
 import { books, migrations } from './tables.ts';
 import { receiveTransfers, transferIn } from './transfer-in.ts';
-import { followTransfers, transferRefusal } from './transfer-out.ts';
 
 const pending: Queue = {
   name: 'transfers',

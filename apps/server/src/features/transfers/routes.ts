@@ -1,29 +1,15 @@
-import { toGrams } from '@goldsilver/domain/money';
-import { sql } from 'kysely';
 import { z } from 'zod';
-import { customerCaller, operatorCaller } from '../../ledger/index.ts';
-import { idParams, reasonBody } from '../../platform/api/fields.ts';
-import { column } from '../../platform/api/list-columns.ts';
-import { listRoute } from '../../platform/api/list-route.ts';
-import { getOwned, ownRoutes } from '../../platform/api/own-routes.ts';
-import { type Api, needsConfirmation, needsRequestId, route } from '../../platform/api/routes.ts';
+import { customerCaller } from '../../ledger/index.ts';
+import { ownRoutes } from '../../platform/api/own-routes.ts';
+import { type Api, needsConfirmation, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
-import { approvalSchema, propose } from '../operators/index.ts';
-import { incomingRequest, transferIn } from './transfer-in.ts';
-import {
-  concludeTransfer,
-  isOffered,
-  startTransfer,
-  transferRefusal,
-  transferRequest,
-  transferSchema,
-  transferView,
-} from './transfer-out.ts';
+import { operatorRoutes } from './operator-routes.ts';
+import { isOffered, startTransfer, transferRequest } from './transfer-out.ts';
+import { transferSchema, transferView } from './transfer-view.ts';
 
 export function routes(api: Api, services: Services): void {
-  const { db, runner, settings, providers } = services;
-  const { operatorRun } = providers.transfer;
-  const [response, proposed] = [{ 200: transferSchema }, { 200: approvalSchema }];
+  const { db, settings, runner, providers } = services;
+  const response = { 200: transferSchema };
 
   ownRoutes(api, db, {
     url: '/transfers',
@@ -36,79 +22,19 @@ export function routes(api: Api, services: Services): void {
   api.get(
     '/transfers/rules',
     route('customer', 'Whether the dealer offers transfers', { response: { 200: z.object({ enabled: z.boolean() }) } }),
-    () => ({ enabled: isOffered(operatorRun, settings) }),
+    () => ({ enabled: isOffered(providers.transfer.operatorRun, settings) }),
   );
 
   api.post(
     '/transfers',
     route('customer', 'Send metal through the outside service', { body: transferRequest, response }, needsConfirmation),
-    (request) => runner.run(startTransfer, { ...request.body, operatorRun }, customerCaller(request)),
+    (request) =>
+      runner.run(
+        startTransfer,
+        { ...request.body, operatorRun: providers.transfer.operatorRun },
+        customerCaller(request),
+      ),
   );
 
-  listRoute(api, services, {
-    url: '/operator/transfers',
-    roles: ['finance'],
-    summary: 'Transfers',
-    columns: {
-      tracking: column.tracking,
-      fullName: column.customer,
-      metal: column.metal,
-      grams: column.weight,
-      recipientCode: column.code('Recipient', 'گیرنده'),
-      externalRef: column.code("Provider's reference", 'شناسهٔ سرویس'),
-      state: column.state({
-        pending: { en: 'Pending', fa: 'در انتظار' },
-        done: { en: 'Done', fa: 'انجام‌شده' },
-        failed: { en: 'Refused', fa: 'ردشده' },
-      }),
-      createdAt: column.time,
-      customerId: column.hidden,
-    },
-    source:
-      () => sql`select transfer.id, transfer.id as tracking, full_name as "fullName", metal, milligrams as grams, recipient_code as "recipientCode", external_ref as "externalRef",
-      state, transfer.created_at as "createdAt", user_id as "customerId" from transfers transfer join users on users.id = user_id`,
-  });
-
-  api.post(
-    '/operator/transfers/:id/done',
-    route(
-      ['finance'],
-      'Record that a transfer was carried out',
-      { params: idParams, body: incomingRequest.pick({ externalRef: true }), response },
-      needsRequestId,
-    ),
-    async (request) => {
-      const { id, user_id } = await getOwned(db, 'transfers', request.params.id);
-      return runner.run(
-        concludeTransfer,
-        { id, userId: user_id, outcome: { state: 'done', ...request.body } },
-        operatorCaller(request),
-      );
-    },
-  );
-
-  api.post(
-    '/operator/transfers/:id/refuse',
-    route(
-      ['finance'],
-      'Propose that a transfer was refused',
-      { params: idParams, body: reasonBody, response: proposed },
-      needsRequestId,
-    ),
-    async (request) => {
-      const { id, user_id, milligrams } = await getOwned(db, 'transfers', request.params.id);
-      return propose(
-        services,
-        transferRefusal,
-        { id, userId: user_id, grams: toGrams(milligrams), ...request.body },
-        operatorCaller(request),
-      );
-    },
-  );
-
-  api.post(
-    '/operator/transfers',
-    route(['finance'], 'Propose a transfer in', { body: incomingRequest, response: proposed }, needsRequestId),
-    (request) => propose(services, transferIn, JSON.parse(request.rawBody), operatorCaller(request)),
-  );
+  operatorRoutes(api, services);
 }

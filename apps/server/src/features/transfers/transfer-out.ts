@@ -1,51 +1,20 @@
 import { formatGrams, metalName } from '@goldsilver/domain/format';
-import { toGrams } from '@goldsilver/domain/money';
 import { toLatinDigits } from '@goldsilver/domain/typing';
 import { z } from 'zod';
-import { defineCommand, systemCaller } from '../../ledger/index.ts';
-import { field, wire } from '../../platform/api/fields.ts';
-import { getOwned } from '../../platform/api/own-routes.ts';
-import type { Job } from '../../platform/jobs.ts';
-import { alreadyDecided, ignoreRefusal, type Refusal, refuse } from '../../platform/refusal.ts';
+import { defineCommand } from '../../ledger/index.ts';
+import { field } from '../../platform/api/fields.ts';
+import { type Refusal, refuse } from '../../platform/refusal.ts';
 import type { Settings } from '../../platform/settings.ts';
-import type { TransferStatus } from '../../providers/index.ts';
-import { defineApproval, type Services } from '../feature.ts';
 import { loadMarket, loadServiceHalt, type Market } from '../prices/index.ts';
-import { releaseFromCustody } from '../vault/index.ts';
 import { operatorRunEnabled } from './settings.ts';
-import { type Transfer, transferStates } from './tables.ts';
+import type { Transfer } from './tables.ts';
+import { type TransferView, transferView } from './transfer-view.ts';
 
 export const transferRequest = z.object({
   metal: field.metal,
   grams: field.grams,
   recipientCode: field.text(64).transform(toLatinDigits),
 });
-export const transferSchema = z
-  .object({
-    id: wire.id,
-    state: z.enum(transferStates),
-    metal: wire.metal,
-    grams: wire.grams,
-    recipientCode: z.string().nullable(),
-    externalRef: z.string().nullable(),
-    note: z.string().nullable(),
-    createdAt: wire.instant,
-  })
-  .meta({ id: 'Transfer' });
-type TransferView = z.infer<typeof transferSchema>;
-
-export function transferView(row: Transfer): TransferView {
-  return {
-    id: row.id,
-    state: row.state,
-    metal: row.metal,
-    grams: toGrams(row.milligrams),
-    recipientCode: row.recipient_code,
-    externalRef: row.external_ref,
-    note: row.note,
-    createdAt: row.created_at.toISOString(),
-  };
-}
 
 /** Transfers that operators must carry out are off until the dealer turns them on. */
 export function isOffered(operatorRun: boolean, settings: Settings): boolean {
@@ -100,78 +69,4 @@ export const startTransfer = defineCommand<
     changes.enqueue('transfers.follow');
     return transferView(transfer);
   },
-});
-
-type Outcome = Extract<TransferStatus, { state: 'done' | 'refused' }>;
-
-export const concludeTransfer = defineCommand<{ id: string; userId: string; outcome: Outcome }, Transfer, TransferView>(
-  {
-    name: 'transfers.conclude',
-    guard: 'send',
-    customers: ({ userId }) => [userId],
-    load: (db, [{ input }]) => getOwned(db, 'transfers', input.id, input.userId),
-    decide({ id, userId, outcome }, decision) {
-      const { loaded, changes } = decision;
-      const { metal, milligrams } = loaded;
-      if (loaded.state !== 'pending') return alreadyDecided();
-      const isDone = outcome.state === 'done';
-      const result = isDone
-        ? ({ state: 'done', external_ref: outcome.externalRef } as const)
-        : ({ state: 'failed', note: outcome.reason } as const);
-      changes.unlock(userId, metal, milligrams);
-      if (isDone)
-        releaseFromCustody(decision, 'transfer_out', { userId, metal, milligrams, receipt: outcome.externalRef });
-      changes.update('transfers', { id }, result);
-      changes.conclude(id, isDone ? 'settled' : 'failed');
-      const words = isDone
-        ? {
-            title: { en: 'Transfer done', fa: 'انتقال انجام شد' },
-            body: { en: 'The recipient has the metal.', fa: 'دارایی به گیرنده رسید.' },
-          }
-        : {
-            title: { en: 'Transfer refused', fa: 'انتقال انجام نشد' },
-            body: { en: 'The metal is still yours, and free to use.', fa: 'دارایی در حساب شما ماند و آزاد شد.' },
-          };
-      changes.notify({ userId, kind: 'transfers', ...words, link: `/transfers/${id}` });
-      return transferView({ ...loaded, ...result });
-    },
-  },
-);
-
-/** A time-out is not a refusal: the grams stay locked, and the provider is asked again under our own reference. */
-export const followTransfers: Job<Services> = {
-  name: 'transfers.follow',
-  everySeconds: 30,
-  async run({ db, runner, providers: { transfer: provider }, log }) {
-    for (const { id, user_id, metal, milligrams, recipient_code } of await db
-      .selectFrom('transfers')
-      .selectAll()
-      .where('state', '=', 'pending')
-      .orderBy('id')
-      .execute()) {
-      try {
-        const known = await provider.status(id);
-        const outcome =
-          known.state === 'never_received'
-            ? await provider.submit({ reference: id, metal, milligrams, recipientCode: recipient_code ?? '' })
-            : known;
-        if (outcome.state === 'done' || outcome.state === 'refused')
-          await runner.run(concludeTransfer, { id, userId: user_id, outcome }, systemCaller()).catch(ignoreRefusal);
-      } catch (err) {
-        log.warn({ err, transfer: id }, 'a transfer is still unknown');
-      }
-    }
-  },
-};
-
-export const transferRefusal = defineApproval({
-  kind: 'transfers.refuse',
-  roles: ['finance'],
-  input: z.object({ id: field.id, userId: field.id, grams: field.grams, reason: z.string() }),
-  describe: ({ grams, reason }) => ({
-    en: `Release ${formatGrams(grams, 'en')} of a refused transfer: ${reason}`,
-    fa: `آزادسازی ${formatGrams(grams, 'fa')} از انتقال ردشده: ${reason}`,
-  }),
-  apply: ({ runner }, { id, userId, reason }, caller) =>
-    runner.run(concludeTransfer, { id, userId, outcome: { state: 'refused', reason } }, caller),
 });

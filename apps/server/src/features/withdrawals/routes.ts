@@ -4,7 +4,7 @@ import { idParams, wire } from '../../platform/api/fields.ts';
 import { ownRoutes } from '../../platform/api/own-routes.ts';
 import { type Api, needsConfirmation, needsRequestId, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
-import { payaRoutes } from './paya-routes.ts';
+import { operatorRoutes } from './operator-routes.ts';
 import { cancelWithdrawal, loadNextCycle, requestWithdrawal, withdrawalRequest } from './request-withdrawal.ts';
 import { maximumWithdrawal } from './settings.ts';
 import { withdrawalSchema, withdrawalView } from './withdrawal-view.ts';
@@ -49,5 +49,5 @@ export function routes(api: Api, services: Services): void {
     (request) => runner.run(cancelWithdrawal, request.params, customerCaller(request)),
   );
 
-  payaRoutes(api, services);
+  operatorRoutes(api, services);
 }

@@ -18,7 +18,7 @@ import { importResultsRoute } from './import-results.ts';
 import { canBecome, payaReturn, recordResults } from './record-results.ts';
 import { isSealed } from './tables.ts';
 
-export function payaRoutes(api: Api, services: Services): void {
+export function operatorRoutes(api: Api, services: Services): void {
   const { db, clock, runner } = services;
 
   listRoute(api, services, {
