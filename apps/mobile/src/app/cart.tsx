@@ -1,1 +1,1 @@
-export { CartScreen as default } from '~/features/store/cart-screens';
+export { CartScreen as default } from '~/features/store/cart-screen';

@@ -1,4 +1,4 @@
 import { gated } from '~/features/identity/gate';
-import { CheckoutScreen } from '~/features/store/cart-screens';
+import { CheckoutScreen } from '~/features/store/checkout-screen';
 
 export default gated('verified', CheckoutScreen);

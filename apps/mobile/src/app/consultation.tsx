@@ -1,4 +1,4 @@
 import { gated } from '~/features/identity/gate';
-import { ConsultationScreen } from '~/features/learn/learn-screens';
+import { ConsultationScreen } from '~/features/learn/consultation-screen';
 
 export default gated('signed-in', ConsultationScreen);

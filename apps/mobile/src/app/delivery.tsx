@@ -1,4 +1,4 @@
-import { DeliveryScreen } from '~/features/delivery/delivery-screens';
+import { NewDeliveryScreen } from '~/features/delivery/new-delivery-screen';
 import { gated } from '~/features/identity/gate';
 
-export default gated('verified', DeliveryScreen);
+export default gated('verified', NewDeliveryScreen);

@@ -1,4 +1,4 @@
-import { DepositScreen } from '~/features/deposits/deposit-screens';
+import { NewDepositScreen } from '~/features/deposits/new-deposit-screen';
 import { gated } from '~/features/identity/gate';
 
-export default gated('verified', DepositScreen);
+export default gated('verified', NewDepositScreen);

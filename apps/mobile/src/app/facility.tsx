@@ -1,4 +1,4 @@
-import { FacilityScreen } from '~/features/facility/facility-screens';
+import { NewFacilityScreen } from '~/features/facility/new-facility-screen';
 import { gated } from '~/features/identity/gate';
 
-export default gated('verified', FacilityScreen);
+export default gated('verified', NewFacilityScreen);

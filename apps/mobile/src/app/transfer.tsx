@@ -1,4 +1,4 @@
 import { gated } from '~/features/identity/gate';
-import { TransferScreen } from '~/features/transfers/transfer-screens';
+import { NewTransferScreen } from '~/features/transfers/new-transfer-screen';
 
-export default gated('verified', TransferScreen);
+export default gated('verified', NewTransferScreen);

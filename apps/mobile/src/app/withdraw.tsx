@@ -1,4 +1,4 @@
 import { gated } from '~/features/identity/gate';
-import { WithdrawScreen } from '~/features/withdrawals/withdrawal-screens';
+import { NewWithdrawalScreen } from '~/features/withdrawals/new-withdrawal-screen';
 
-export default gated('verified', WithdrawScreen);
+export default gated('verified', NewWithdrawalScreen);

@@ -1,1 +1,1 @@
-export { StoreScreen as default } from '~/features/store/store-screens';
+export { StoreScreen as default } from '~/features/store/store-screen';

@@ -1,4 +1,4 @@
-import { DeliveryDetailScreen } from '~/features/delivery/delivery-screens';
+import { DeliveryScreen } from '~/features/delivery/delivery-screen';
 import { gated } from '~/features/identity/gate';
 
-export default gated('signed-in', DeliveryDetailScreen);
+export default gated('signed-in', DeliveryScreen);

@@ -1,4 +1,4 @@
-import { DepositResultScreen } from '~/features/deposits/deposit-screens';
+import { DepositScreen } from '~/features/deposits/deposit-screen';
 import { gated } from '~/features/identity/gate';
 
-export default gated('signed-in', DepositResultScreen);
+export default gated('signed-in', DepositScreen);

@@ -1,4 +1,4 @@
-import { FacilityDetailScreen } from '~/features/facility/facility-screens';
+import { FacilityScreen } from '~/features/facility/facility-screen';
 import { gated } from '~/features/identity/gate';
 
-export default gated('signed-in', FacilityDetailScreen);
+export default gated('signed-in', FacilityScreen);

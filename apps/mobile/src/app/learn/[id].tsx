@@ -1,1 +1,1 @@
-export { ArticleScreen as default } from '~/features/learn/learn-screens';
+export { ArticleScreen as default } from '~/features/learn/article-screen';

@@ -1,1 +1,1 @@
-export { LearnScreen as default } from '~/features/learn/learn-screens';
+export { LearnScreen as default } from '~/features/learn/learn-screen';

@@ -1,4 +1,4 @@
 import { gated } from '~/features/identity/gate';
-import { OrdersScreen } from '~/features/trading/orders-screens';
+import { OrdersScreen } from '~/features/trading/orders-screen';
 
 export default gated('signed-in', OrdersScreen);

@@ -1,1 +1,1 @@
-export { ProductScreen as default } from '~/features/store/store-screens';
+export { ProductScreen as default } from '~/features/store/product-screen';

@@ -1,4 +1,4 @@
 import { gated } from '~/features/identity/gate';
-import { TransferResultScreen } from '~/features/transfers/transfer-screens';
+import { TransferScreen } from '~/features/transfers/transfer-screen';
 
-export default gated('signed-in', TransferResultScreen);
+export default gated('signed-in', TransferScreen);

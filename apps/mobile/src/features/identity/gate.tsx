@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ComponentType, ReactNode } from 'react';
 import { useMe } from '~/api/hooks';
-import { Banner, Button, Empty, Loaded, Screen, useFormat } from '~/ui';
+import { Button, Empty, Loaded, Screen } from '~/ui';
 import { type Need, type NextStep, useNextStep } from './next-step';
 
 export function StepNotice({ step }: { step: NextStep }): ReactNode {
@@ -24,19 +24,4 @@ export function gated(need: Need, Content: ComponentType, options: { tab?: boole
       </Screen>
     );
   };
-}
-
-/** Shown wherever something leaves the account. */
-export function HoldNotice(): ReactNode {
-  const { t } = useLingui();
-  const format = useFormat();
-  const holdUntil = useMe().data?.holdUntil;
-  if (!holdUntil) return null;
-  const until = format.moment(holdUntil);
-  return (
-    <Banner
-      tone="waiting"
-      testID="hold"
-    >{t`After a new device or a recovery, withdrawals, transfers, deliveries and store orders wait until ${until}. This protects your savings, and you can still trade.`}</Banner>
-  );
 }

@@ -6,7 +6,8 @@ import { useGet, useMe, useSave } from '~/api/hooks';
 import { hasBiometrics, keepBiometricSecret } from '~/device/biometrics';
 import { confirm } from '~/features/confirm/confirmation';
 import { Badge, Button, Failure, Loaded, PinField, Row, Screen, Section, Sheet, useFormat } from '~/ui';
-import { HoldNotice, StepNotice } from './gate';
+import { StepNotice } from './gate';
+import { HoldNotice } from './hold-notice';
 import { useNextStep } from './next-step';
 import { useSignOut } from './sign-out';
 

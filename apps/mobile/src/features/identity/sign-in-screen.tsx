@@ -5,8 +5,9 @@ import { useMe } from '~/api/hooks';
 import { useSignedIn } from '~/state/session';
 import { goBack, Loaded, Screen } from '~/ui';
 import { CodeSteps } from './code-steps';
-import { PinScreen, UnlockScreen } from './pin-screens';
+import { PinScreen } from './pin-screen';
 import { TermsScreen } from './terms-screen';
+import { UnlockScreen } from './unlock-screen';
 
 function Leave(): ReactNode {
   useEffect(goBack, []);

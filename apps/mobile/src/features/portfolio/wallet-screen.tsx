@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useOnline, usePages, usePortfolio } from '~/api/hooks';
-import { useWithdrawalWords } from '~/features/withdrawals/withdrawal-screens';
+import { useWithdrawalWords } from '~/features/withdrawals/withdrawal-words';
 import {
   Badge,
   Button,

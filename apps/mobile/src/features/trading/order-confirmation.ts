@@ -4,7 +4,7 @@ import { t } from '@lingui/core/macro';
 import { api } from '~/api/client';
 import type { Confirmation } from '~/features/confirm/confirmation';
 import type { Format } from '~/ui';
-import { type Draft, sizeOrder } from './use-order-draft';
+import { type Draft, sizeOrder } from './use-order-form';
 
 function sentenceFor({ metal, terms, type, milligrams, figures }: Draft, format: Format): string {
   const [grams, name, price, total] = [

@@ -8,7 +8,7 @@ import { useNextStep } from '~/features/identity/next-step';
 import { useMetalTitles, useQuote } from '~/features/prices/use-quote';
 import { AmountField, Banner, Button, Choices, Facts, IconButton, Screen, Stack, useFormat } from '~/ui';
 import { orderConfirmation } from './order-confirmation';
-import { type OrderType, useOrderForm } from './use-order-draft';
+import { type OrderType, useOrderForm } from './use-order-form';
 
 export function TradeScreen(): ReactNode {
   const { t } = useLingui();

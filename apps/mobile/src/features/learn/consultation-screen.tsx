@@ -1,54 +1,10 @@
 import { tehranDay, timeOfDay } from '@goldsilver/domain/calendar';
 import { useLingui } from '@lingui/react/macro';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { api, serverUrl } from '~/api/client';
-import { useGet, useOnline, usePages, useSave } from '~/api/hooks';
+import { type ReactNode, useState } from 'react';
+import { api } from '~/api/client';
+import { useGet, useOnline, useSave } from '~/api/hooks';
 import { CancelButton } from '~/features/confirm/cancel-button';
-import { Button, Choices, Empty, Failure, Loaded, PagedList, Row, Screen, Stack, Text, useFormat, useId } from '~/ui';
-
-const Video = lazy(() => import('./video'));
-
-export function LearnScreen(): ReactNode {
-  const { t } = useLingui();
-  return (
-    <Screen
-      title={t`Learn`}
-      scrolls={false}
-      footer={<Button label={t`Book a free consultation`} to="/consultation" testID="book" />}
-    >
-      <PagedList pages={usePages('/articles')} empty={<Empty icon="learn" title={t`Nothing here yet`} />}>
-        {({ id, title, kind }) => (
-          <Row icon={kind === 'video' ? 'play' : 'learn'} label={title} to={`/learn/${id}`} testID={kind} />
-        )}
-      </PagedList>
-    </Screen>
-  );
-}
-
-export function ArticleScreen(): ReactNode {
-  const { t } = useLingui();
-  return (
-    <Screen title={t`Learn`}>
-      <Loaded query={useGet('/articles/{id}', { path: { id: useId() } })}>
-        {({ title, body, videoUrl }) => (
-          <>
-            <Text bold size="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {videoUrl ? (
-              <Suspense>
-                <Video url={serverUrl + videoUrl} />
-              </Suspense>
-            ) : null}
-            <Text selectable testID="article-body">
-              {body}
-            </Text>
-          </>
-        )}
-      </Loaded>
-    </Screen>
-  );
-}
+import { Button, Choices, Empty, Failure, Loaded, Screen, Stack, Text, useFormat } from '~/ui';
 
 export function ConsultationScreen(): ReactNode {
   const { t } = useLingui();

@@ -4,14 +4,14 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { api } from '~/api/client';
-import { useGet, useOnline } from '~/api/hooks';
+import { useOnline } from '~/api/hooks';
 import { newRequestId } from '~/api/request-id';
 import { depositReturn, openGateway } from '~/device/platform';
 import { useCardChoice } from '~/features/cards/card-choice';
 import { HaltNotice } from '~/features/prices/halt-notice';
-import { AmountField, Button, Failure, Hint, Loaded, Receipt, Screen, useAmount, useFormat, useId } from '~/ui';
+import { AmountField, Button, Failure, Hint, Screen, useAmount } from '~/ui';
 
-export function DepositScreen(): ReactNode {
+export function NewDepositScreen(): ReactNode {
   const { t } = useLingui();
   const [amount, online] = [useAmount('money'), useOnline()];
   const { card, control } = useCardChoice(t`Pay with`);
@@ -55,50 +55,6 @@ export function DepositScreen(): ReactNode {
       <Failure error={pay.error} />
       {control}
       <Hint>{t`Pay with this same card. A payment from another card is not credited.`}</Hint>
-    </Screen>
-  );
-}
-
-export function DepositResultScreen(): ReactNode {
-  const { t } = useLingui();
-  const { money } = useFormat();
-  const query = useGet('/deposits/{id}', { path: { id: useId() }, refetchInterval: 3_000 });
-  const settled = query.data?.status === 'settled';
-  const outcomes = {
-    settled: { tone: 'good', title: t`The money is in your wallet` },
-    pending: {
-      tone: 'waiting',
-      title: t`Waiting for the bank`,
-      note: t`If you paid, it will arrive by itself. There is no need to pay again.`,
-    },
-    failed: {
-      tone: 'bad',
-      title: t`The payment was not completed`,
-      note: t`Your wallet is unchanged. If your card was charged, the bank returns it.`,
-    },
-  } as const;
-  const mismatch = { note: t`The amount or the card was not the one expected, so our staff are looking at it.` };
-  return (
-    <Screen
-      title={t`Deposit`}
-      footer={
-        <Button
-          label={settled ? t`Buy gold or silver` : t`Wallet`}
-          to={settled ? '/trade' : '/wallet'}
-          testID="after-deposit"
-        />
-      }
-    >
-      <Loaded query={query}>
-        {(deposit) => (
-          <Receipt
-            {...deposit}
-            {...outcomes[deposit.status]}
-            {...(deposit.inReview && mismatch)}
-            facts={[[t`Amount of money`, money(deposit.amountRial), 'deposit-amount']]}
-          />
-        )}
-      </Loaded>
     </Screen>
   );
 }

@@ -4,12 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { api } from '~/api/client';
 import { useGet, useOnline } from '~/api/hooks';
 import { confirm } from '~/features/confirm/confirmation';
-import { HoldNotice } from '~/features/identity/gate';
+import { HoldNotice } from '~/features/identity/hold-notice';
 import { useMetalAmount } from '~/features/portfolio/metal-amount';
 import { HaltNotice } from '~/features/prices/halt-notice';
-import { Button, Empty, Field, Loaded, Receipt, Screen, useFormat, useId } from '~/ui';
+import { Button, Empty, Field, Screen, useFormat } from '~/ui';
 
-export function TransferScreen(): ReactNode {
+export function NewTransferScreen(): ReactNode {
   const { t } = useLingui();
   const [format, online, { metal, milligrams, control }] = [useFormat(), useOnline(), useMetalAmount()];
   const [recipientCode, setRecipientCode] = useState('');
@@ -63,37 +63,6 @@ export function TransferScreen(): ReactNode {
         onChangeText={setRecipientCode}
         testID="recipient"
       />
-    </Screen>
-  );
-}
-
-export function TransferResultScreen(): ReactNode {
-  const { t } = useLingui();
-  const format = useFormat();
-  const outcomes = {
-    pending: {
-      tone: 'waiting',
-      title: t`On its way`,
-      note: t`The metal is set aside until the transfer service answers.`,
-    },
-    done: { tone: 'good', title: t`Transferred`, note: null },
-    failed: { tone: 'bad', title: t`Not transferred`, note: t`The metal is still yours, and free to use.` },
-  } as const;
-  return (
-    <Screen title={t`Transfer`}>
-      <Loaded query={useGet('/transfers/{id}', { path: { id: useId() }, refetchInterval: 2_000 })}>
-        {(row) => (
-          <Receipt
-            {...row}
-            {...outcomes[row.state]}
-            facts={[
-              [t`Weight`, `${format.grams(row.grams)} ${format.metal(row.metal)}`],
-              [t`Recipient's code`, row.recipientCode && format.code(row.recipientCode)],
-              [t`Reason`, row.note],
-            ]}
-          />
-        )}
-      </Loaded>
     </Screen>
   );
 }

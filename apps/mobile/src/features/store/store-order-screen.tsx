@@ -1,46 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { api } from '~/api/client';
-import { POLL_MS, useGet, usePages, useSave } from '~/api/hooks';
+import { POLL_MS, useGet, useSave } from '~/api/hooks';
 import { saveFile } from '~/device/platform';
 import { addressText } from '~/features/addresses/use-address';
 import { CancelButton } from '~/features/confirm/cancel-button';
-import {
-  Badge,
-  Button,
-  Empty,
-  type Fact,
-  Failure,
-  Loaded,
-  PagedList,
-  Receipt,
-  Row,
-  Screen,
-  Timeline,
-  useFormat,
-  useId,
-} from '~/ui';
+import { Button, type Fact, Failure, Loaded, Receipt, Screen, Timeline, useFormat, useId } from '~/ui';
 import { useShipmentWords } from './shipment-words';
-
-export function StoreOrdersScreen(): ReactNode {
-  const { t } = useLingui();
-  const [format, words] = [useFormat(), useShipmentWords()];
-  return (
-    <Screen title={t`My store orders`} scrolls={false}>
-      <PagedList pages={usePages('/store-orders')} empty={<Empty icon="truck" title={t`No orders here`} />}>
-        {({ id, items, createdAt, state }) => (
-          <Row
-            label={items.map(({ title }) => title[format.language]).join(' + ')}
-            hint={format.moment(createdAt)}
-            value={<Badge label={words[state].title} tone={words[state].tone} />}
-            to={`/store-orders/${id}`}
-            testID="store-order"
-          />
-        )}
-      </PagedList>
-    </Screen>
-  );
-}
 
 export function StoreOrderScreen(): ReactNode {
   const { t } = useLingui();

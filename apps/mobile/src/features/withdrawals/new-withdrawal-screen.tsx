@@ -1,41 +1,16 @@
-import type { Schemas } from '@goldsilver/client';
 import { smaller } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { api } from '~/api/client';
 import { POLL_MS, useGet, useOnline, usePortfolio } from '~/api/hooks';
 import { useCardChoice } from '~/features/cards/card-choice';
-import { CancelButton } from '~/features/confirm/cancel-button';
 import { confirm } from '~/features/confirm/confirmation';
-import { HoldNotice } from '~/features/identity/gate';
+import { HoldNotice } from '~/features/identity/hold-notice';
 import { freeRial } from '~/features/portfolio/free-balance';
 import { HaltNotice } from '~/features/prices/halt-notice';
-import {
-  AmountField,
-  Button,
-  Facts,
-  Loaded,
-  Receipt,
-  Screen,
-  Timeline,
-  type Tone,
-  useAmount,
-  useFormat,
-  useId,
-} from '~/ui';
+import { AmountField, Button, Facts, Screen, useAmount, useFormat } from '~/ui';
 
-export function useWithdrawalWords(): Record<Schemas['Withdrawal']['state'], { title: string; tone: Tone }> {
-  const { t } = useLingui();
-  return {
-    queued: { title: t`Queued for Paya`, tone: 'waiting' },
-    sentToPaya: { title: t`Sent to the bank`, tone: 'waiting' },
-    settled: { title: t`Paid to your account`, tone: 'good' },
-    returned: { title: t`Returned to your wallet`, tone: 'bad' },
-    cancelled: { title: t`Cancelled`, tone: 'plain' },
-  };
-}
-
-export function WithdrawScreen(): ReactNode {
+export function NewWithdrawalScreen(): ReactNode {
   const { t } = useLingui();
   const [format, amount, online, portfolio] = [useFormat(), useAmount('money'), useOnline(), usePortfolio().data];
   const rules = useGet('/withdrawals/rules', { refetchInterval: POLL_MS }).data;
@@ -86,46 +61,6 @@ export function WithdrawScreen(): ReactNode {
         ]}
       />
       {control}
-    </Screen>
-  );
-}
-
-export function WithdrawalScreen(): ReactNode {
-  const { t } = useLingui();
-  const [format, words, path] = [useFormat(), useWithdrawalWords(), { id: useId() }];
-  const query = useGet('/withdrawals/{id}', { path, refetchInterval: POLL_MS });
-  const cancel = (
-    <CancelButton
-      label={t`Cancel the withdrawal`}
-      sentence={t`The money stays in your wallet, free to use.`}
-      send={(proof) => api.post('/withdrawals/{id}/cancel', { path, ...proof })}
-    />
-  );
-  return (
-    <Screen title={t`Withdrawal`} footer={query.data?.state === 'queued' && cancel}>
-      <Loaded query={query}>
-        {(row) => (
-          <Receipt
-            {...row}
-            {...words[row.state]}
-            facts={[
-              [t`Amount of money`, format.money(row.amountRial)],
-              [t`Paya cycle`, format.moment(row.cycleAt), 'cycle'],
-              [t`Sheba`, format.code(row.iban)],
-            ]}
-          >
-            {row.state === 'cancelled' ? null : (
-              <Timeline
-                steps={[
-                  [words.queued.title, row.createdAt],
-                  [words.sentToPaya.title, row.sentAt],
-                  [words[row.state === 'returned' ? 'returned' : 'settled'].title, row.concludedAt],
-                ]}
-              />
-            )}
-          </Receipt>
-        )}
-      </Loaded>
     </Screen>
   );
 }

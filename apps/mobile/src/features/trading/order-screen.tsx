@@ -1,91 +1,11 @@
-import type { Schemas } from '@goldsilver/client';
 import { sum } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { api } from '~/api/client';
-import { POLL_MS, useGet, usePages } from '~/api/hooks';
+import { POLL_MS, useGet } from '~/api/hooks';
 import { CancelButton } from '~/features/confirm/cancel-button';
-import {
-  Badge,
-  Button,
-  Choices,
-  Empty,
-  Hallmark,
-  Loaded,
-  PagedList,
-  Receipt,
-  Row,
-  Screen,
-  Section,
-  type Tone,
-  useFormat,
-  useId,
-} from '~/ui';
-
-type Order = Schemas['Order'];
-
-function useOrderWords(): (order: Order) => { title: string; status: string; tone: Tone } {
-  const { t } = useLingui();
-  const format = useFormat();
-  const statuses: Record<Order['status'], [string, Tone]> = {
-    open: [t`Open`, 'waiting'],
-    partial: [t`Partly filled`, 'waiting'],
-    filled: [t`Filled`, 'good'],
-    cancelled: [t`Cancelled`, 'plain'],
-    rejected: [t`Rejected`, 'bad'],
-  };
-  return (order) => {
-    const [grams, name, [status, tone]] = [
-      format.grams(order.grams),
-      format.metal(order.metal),
-      statuses[order.status],
-    ];
-    return { status, tone, title: order.side === 'buy' ? t`Buy ${grams} of ${name}` : t`Sell ${grams} of ${name}` };
-  };
-}
-
-export function OrdersScreen(): ReactNode {
-  const { t } = useLingui();
-  const [format, wordsFor] = [useFormat(), useOrderWords()];
-  const [state, setState] = useState<'open' | 'past'>('open');
-  return (
-    <Screen title={t`Orders`} scrolls={false}>
-      <PagedList
-        pages={usePages('/orders', { query: { state }, refetchInterval: state === 'open' && POLL_MS })}
-        header={
-          <Choices
-            label={t`Orders`}
-            testID="orders"
-            value={state}
-            onChange={setState}
-            options={{ open: t`Open`, past: t`Past` }}
-          />
-        }
-        empty={
-          <Empty
-            icon="list"
-            title={t`No orders here`}
-            text={t`An order at a price that you set waits here until the market reaches it.`}
-          />
-        }
-      >
-        {(order) => {
-          const { title, status, tone } = wordsFor(order);
-          return (
-            <Row
-              start={<Hallmark metal={order.metal} />}
-              label={title}
-              hint={format.moment(order.createdAt)}
-              value={<Badge label={status} tone={tone} />}
-              to={`/orders/${order.id}`}
-              testID="order"
-            />
-          );
-        }}
-      </PagedList>
-    </Screen>
-  );
-}
+import { Button, Loaded, Receipt, Row, Screen, Section, useFormat, useId } from '~/ui';
+import { useOrderWords } from './order-words';
 
 export function OrderScreen(): ReactNode {
   const { t } = useLingui();

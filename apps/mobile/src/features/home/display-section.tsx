@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { api, queries } from '~/api/client';
+import { useUnlocked } from '~/api/hooks';
+import { type Preferences, usePreferences } from '~/state/preferences';
+import { Choices, Padded, Section } from '~/ui';
+
+export function Display(): ReactNode {
+  const { t } = useLingui();
+  const [{ language, unit, theme }, unlocked] = [usePreferences(), useUnlocked()];
+  function setLanguage(next: Preferences['language']): void {
+    usePreferences.setState({ language: next });
+    void queries.invalidateQueries();
+    // Only the language of SMS rests on this, and it is sent again at each sign-in.
+    if (unlocked) api.put('/me/language', { body: { language: next } }).catch(() => undefined);
+  }
+  return (
+    <Section title={t`Display`}>
+      <Padded>
+        <Choices
+          label={t`Language`}
+          testID="language"
+          value={language}
+          onChange={setLanguage}
+          options={{ fa: 'فارسی', en: 'English' }}
+        />
+        <Choices
+          label={t`Unit of money`}
+          testID="unit"
+          value={unit}
+          onChange={(next) => usePreferences.setState({ unit: next })}
+          options={{ rial: t`Rial`, toman: t`Toman` }}
+        />
+        <Choices
+          label={t`Theme`}
+          testID="theme"
+          value={theme}
+          onChange={(next) => usePreferences.setState({ theme: next })}
+          options={{ system: t`Auto`, light: t`Light`, dark: t`Dark` }}
+        />
+      </Padded>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { serverUrl } from '~/api/client';
+import { useGet } from '~/api/hooks';
+import { Loaded, Screen, Text, useId } from '~/ui';
+
+const Video = lazy(() => import('./video'));
+
+export function ArticleScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Learn`}>
+      <Loaded query={useGet('/articles/{id}', { path: { id: useId() } })}>
+        {({ title, body, videoUrl }) => (
+          <>
+            <Text bold size="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {videoUrl ? (
+              <Suspense>
+                <Video url={serverUrl + videoUrl} />
+              </Suspense>
+            ) : null}
+            <Text selectable testID="article-body">
+              {body}
+            </Text>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
