@@ -52,3 +52,16 @@ test("what is not packed goes back, the bar leaves the vault's list, and hand-ov
     .execute();
   expect(logged.at(-1).after).toEqual({ state: 'delivered' });
 });
+
+test('a delivery asked for before the account was frozen is not shipped, and can be cancelled', async () => {
+  const [trader, operator] = [await server.trader({ gold: '2', rial: '1500000' }), await server.operator()];
+  const { id } = await trader.post('/deliveries', { metal: 'gold', grams: '2', address });
+  const url = `/operator/deliveries/${id}/state`;
+  await operator.post(url, { state: 'preparing' });
+  await trader.post('/me/freeze');
+  expect(
+    (await operator.refused(url, { state: 'shipped', grams: '2', serials: 'S-2', shipmentCode: 'P-2' })).reason,
+  ).toBe('frozen');
+  await trader.post(`/deliveries/${id}/cancel`);
+  expect(await balances(trader)).toEqual({ rial: '1500000', lockedRial: '0', gold: '2.000', lockedGold: '0.000' });
+});

@@ -7,7 +7,8 @@ import { defineCommand, line } from '../../ledger/index.ts';
 import { field, reached, typed } from '../../platform/api/fields.ts';
 import { getOwned } from '../../platform/api/own-routes.ts';
 import { sameText } from '../../platform/keyring.ts';
-import { alreadyDecided, invalidRequest, refuse } from '../../platform/refusal.ts';
+import { alreadyDecided, invalidRequest, type Refusal, refuse } from '../../platform/refusal.ts';
+import { loadFreeze } from '../identity/index.ts';
 import { releaseFromCustody } from '../vault/index.ts';
 import type { Delivery } from './tables.ts';
 
@@ -39,18 +40,21 @@ const steps: Record<Move['state'], { from: Delivery['state'][]; title: Text }> =
 /** Its answer is only the state, since an operator must never see the hand-over code. */
 export const moveDelivery = defineCommand<
   { id: string; userId: string; move: Move },
-  Delivery,
+  [Delivery, Refusal | undefined],
   Pick<Delivery, 'id' | 'state'>
 >({
   name: 'delivery.move',
   guard: 'signed-in',
   customers: ({ userId }) => [userId],
-  load: (db, [{ input }]) => getOwned(db, 'deliveries', input.id, input.userId),
+  load: (db, [{ input }]) =>
+    Promise.all([getOwned(db, 'deliveries', input.id, input.userId), loadFreeze(db, input.userId)]),
   decide({ id, userId, move }, decision) {
-    const { loaded: delivery, changes, now } = decision;
+    const { changes, now } = decision;
+    const [delivery, frozen] = decision.loaded;
     const { metal, fee_rial } = delivery;
     const { state } = move;
     if (!steps[state].from.includes(delivery.state)) return alreadyDecided();
+    if (state === 'shipped' && frozen) return frozen;
     if (move.state === 'delivered' && !sameText(move.code, delivery.handover_code))
       return refuse(422, 'wrong_handover_code', { en: 'That is not the hand-over code.', fa: 'کد تحویل نادرست است.' });
     if (move.state === 'shipped' && move.grams > delivery.milligrams) {

@@ -12,7 +12,16 @@ export { hashPin, noWrongPins } from './pin.ts';
 export { newSecret, openSession, requireSession, revokeSessions, trustDevice } from './sessions.ts';
 export { codesPerAddress, codesPerDay } from './settings.ts';
 export { kycStates, type User } from './tables.ts';
-export { createUser, findUserByPhone, freezeAccount, getUser, holdUntil, nameKeys, updateUser } from './users.ts';
+export {
+  createUser,
+  findUserByPhone,
+  freezeAccount,
+  getUser,
+  holdUntil,
+  loadFreeze,
+  nameKeys,
+  updateUser,
+} from './users.ts';
 
 export const identity: Feature = {
   name: 'identity',

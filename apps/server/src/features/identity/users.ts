@@ -4,7 +4,8 @@ import type { Insertable, Updateable } from 'kysely';
 import { lockCustomer, type Moment, openAccounts } from '../../ledger/index.ts';
 import type { Db, Tables } from '../../platform/database/tables.ts';
 import { notify } from '../../platform/outbox.ts';
-import { notFound } from '../../platform/refusal.ts';
+import { notFound, type Refusal } from '../../platform/refusal.ts';
+import { accountFrozen } from './refusals.ts';
 import { holdHours } from './settings.ts';
 import type { User } from './tables.ts';
 
@@ -34,6 +35,11 @@ export function nameKeys(fullName: string): string[] {
 
 export function holdUntil({ now, settings }: Moment): Date {
   return new Date(now.getTime() + settings.get(holdHours) * HOUR_MS);
+}
+
+/** The refusal for sending what a customer asked for earlier, since a thief may have asked and the owner then frozen it. */
+export async function loadFreeze(db: Db, userId: string): Promise<Refusal | undefined> {
+  return (await getUser(db, userId)).frozen_at ? accountFrozen() : undefined;
 }
 
 /** Stops every money action but cancelling, until an identity review. */

@@ -2,7 +2,8 @@ import type { Text } from '@goldsilver/domain/format';
 import { defineCommand, line } from '../../ledger/index.ts';
 import { reached } from '../../platform/api/fields.ts';
 import { getOwned } from '../../platform/api/own-routes.ts';
-import { alreadyDecided, refuse } from '../../platform/refusal.ts';
+import { alreadyDecided, type Refusal, refuse } from '../../platform/refusal.ts';
+import { loadFreeze } from '../identity/index.ts';
 import { lockProducts, paymentLines } from './check-out.ts';
 import { type StoreOrderView, storeOrderView } from './order-view.ts';
 import { customerCanCancel, type FullOrder, withItems } from './read-store.ts';
@@ -22,7 +23,7 @@ const steps: Record<Next, { from: StoreOrder['state'][]; title: Text }> = {
 
 export const moveStoreOrder = defineCommand<
   { id: string; userId: string; state: Next; shipmentCode?: string },
-  [FullOrder, Product[]],
+  [FullOrder, Product[], Refusal | undefined],
   StoreOrderView
 >({
   name: 'store.move',
@@ -36,16 +37,18 @@ export const moveStoreOrder = defineCommand<
         db,
         order.items.map(({ product_id }) => product_id),
       ),
+      await loadFreeze(db, input.userId),
     ];
   },
   decide({ id, userId, state, shipmentCode }, decision) {
     const {
       caller,
-      loaded: [order, products],
+      loaded: [order, products, frozen],
       changes,
       now,
     } = decision;
     if (!steps[state].from.includes(order.state)) return alreadyDecided();
+    if (state === 'shipped' && frozen) return frozen;
     if (caller.kind === 'customer' && !customerCanCancel(order, decision)) {
       return refuse(422, 'too_late', {
         en: 'The time for cancelling has passed. Support can still cancel it before it ships.',

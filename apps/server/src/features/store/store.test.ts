@@ -70,6 +70,16 @@ test('metal paid cannot be resold before shipment, and the customer has 30 minut
   ]);
 });
 
+test('an order placed before the account was frozen is not shipped, and can be refunded', async () => {
+  const [trader, operator] = [await server.trader({ gold: '2' }), await server.operator('fulfilment')];
+  const url = `/operator/store-orders/${(await trader.post('/store-orders', await cart('metal'))).id}/state`;
+  await operator.post(url, { state: 'packed' });
+  await trader.post('/me/freeze');
+  expect((await operator.refused(url, { state: 'shipped', shipmentCode: 'P-2' })).reason).toBe('frozen');
+  await operator.post(url, { state: 'cancelled' });
+  expect((await balances(trader)).gold).toBe('2.000');
+});
+
 test('VAT falls on the making fee alone', async () => {
   await server.setting('store.vatPercent', '10');
   const trader = await server.trader({ rial: '20000000' });

@@ -7,6 +7,7 @@ import type { Job } from '../../platform/jobs.ts';
 import { alreadyDecided, ignoreRefusal } from '../../platform/refusal.ts';
 import type { TransferStatus } from '../../providers/index.ts';
 import { defineApproval, type Services } from '../feature.ts';
+import { loadFreeze } from '../identity/index.ts';
 import { releaseFromCustody } from '../vault/index.ts';
 import type { Transfer } from './tables.ts';
 import { type TransferView, transferView } from './transfer-view.ts';
@@ -52,16 +53,12 @@ export const followTransfers: Job<Services> = {
   name: 'transfers.follow',
   everySeconds: 30,
   async run({ db, runner, providers: { transfer: provider }, log }) {
-    for (const { id, user_id, metal, milligrams, recipient_code } of await db
-      .selectFrom('transfers')
-      .selectAll()
-      .where('state', '=', 'pending')
-      .orderBy('id')
-      .execute()) {
+    const pending = await db.selectFrom('transfers').selectAll().where('state', '=', 'pending').orderBy('id').execute();
+    for (const { id, user_id, metal, milligrams, recipient_code } of pending) {
       try {
         const known = await provider.status(id);
         const outcome =
-          known.state === 'never_received'
+          known.state === 'never_received' && !(await loadFreeze(db, user_id))
             ? await provider.submit({ reference: id, metal, milligrams, recipientCode: recipient_code ?? '' })
             : known;
         if (outcome.state === 'done' || outcome.state === 'refused')

@@ -23,6 +23,16 @@ describe('through the local provider', () => {
     ]);
   });
 
+  test('one that the provider has not yet received is not sent while the account is frozen', async () => {
+    const trader = await server.trader({ gold: '2' });
+    await server.services.jobs.whileIdle('transfers.follow', async () => {
+      await trader.post('/transfers', transfer('FRIEND'));
+      await trader.post('/me/freeze');
+    });
+    await server.passSeconds(60);
+    expect(await balances(trader)).toMatchObject({ gold: '2.000', lockedGold: '0.500' });
+  });
+
   test('a transfer in is credited once, at the sell price, with no profit', async () => {
     const trader = await server.trader();
     await server.visitor.post('/sandbox/transfers/incoming', {
