@@ -7,6 +7,7 @@ import {
   parsePhone,
   parsePin,
   parseSheba,
+  shebaOf,
 } from './index.ts';
 
 test.each(['09123456789', '912 345 6789', '+98 912-345-6789', '00989123456789', '۰۹۱۲۳۴۵۶۷۸۹'])(
@@ -28,7 +29,8 @@ test('a Sheba names its bank, and an unknown bank is no refusal', () => {
   ]);
   expect(parseSheba('ir93 0660 0000 0000 0000 0123 45').value).toBe('IR930660000000000000012345');
   expect(parseSheba('IR940660000000000000012345').ok).toBe(false);
-  expect(bankOfSheba('IR009990000000000000012345')).toBeUndefined();
+  const unknown = shebaOf('9990000000000000012345');
+  expect([parseSheba(unknown).ok, bankOfSheba(unknown)]).toEqual([true, undefined]);
 });
 
 test('a card number needs its checksum, and is never one repeated digit', () => {
