@@ -25,7 +25,7 @@ export const plantedBugs: Record<string, [string, string, string]> = {
   'crossed sells never fill': ['fill-crossed-orders.ts', "crosses: '<='", "crosses: '='"],
   'default begins a day early': ['facility/collect.ts', 'daysLate > settings', 'daysLate >= settings'],
   'a cancelled store order is not restocked': ['store/move-order.ts', '?? 0) + qty', '?? 0)'],
-  'a plan buys twice in a period': ['run-plans.ts', 'dayAfter(plan, tehranDay(now))', 'dayAfter(plan, plan.next_on)'],
+  'a plan buys twice in a period': ['run-plans.ts', 'dayAfter(plan, today)', 'dayAfter(plan, plan.next_on)'],
   'a delivery debits what was not packed': [
     'move-delivery.ts',
     "move.state === 'shipped' ? move.grams : delivery.milligrams",
