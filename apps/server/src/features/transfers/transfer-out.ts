@@ -4,9 +4,7 @@ import { z } from 'zod';
 import { defineCommand } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
 import { type Refusal, refuse } from '../../platform/refusal.ts';
-import type { Settings } from '../../platform/settings.ts';
 import { loadMarket, loadServiceHalt, type Market } from '../prices/index.ts';
-import { operatorRunEnabled } from './settings.ts';
 import type { Transfer } from './tables.ts';
 import { type TransferView, transferView } from './transfer-view.ts';
 
@@ -16,30 +14,16 @@ export const transferRequest = z.object({
   recipientCode: field.text(64).transform(toLatinDigits),
 });
 
-/** Transfers that operators must carry out are off until the dealer turns them on. */
-export function isOffered(operatorRun: boolean, settings: Settings): boolean {
-  return !operatorRun || settings.get(operatorRunEnabled);
-}
-
-function notOffered(): Refusal {
-  const text = { en: 'Transfers are not offered at present.', fa: 'انتقال دارایی در حال حاضر ارائه نمی‌شود.' };
-  return refuse(422, 'trading_halted', text, { scope: 'transfers' });
-}
-
 /** Locks the grams and enqueues the call in one commit. The provider is never called inside a transaction. */
 export const startTransfer = defineCommand<
-  z.output<typeof transferRequest> & { operatorRun: boolean },
+  z.output<typeof transferRequest>,
   [Refusal | undefined, Market],
   TransferView
 >({
   name: 'transfers.start',
   guard: 'send',
   load: (db) => Promise.all([loadServiceHalt(db, 'transfers'), loadMarket(db)]),
-  decide(
-    { metal, grams: milligrams, recipientCode, operatorRun },
-    { userId, loaded: [halted, market], changes, settings, now },
-  ) {
-    if (!isOffered(operatorRun, settings)) return notOffered();
+  decide({ metal, grams: milligrams, recipientCode }, { userId, loaded: [halted, market], changes, now }) {
     const refusal = halted ?? changes.shortOf(userId, metal, milligrams);
     if (refusal) return refusal;
     const shared = { id: changes.newId(), user_id: userId, metal, milligrams };
@@ -70,3 +54,12 @@ export const startTransfer = defineCommand<
     return transferView(transfer);
   },
 });
+
+/** Stands in while transfers are off. It has the same name, so a repeat of an earlier request still gets its first answer. */
+export const declineTransfer: typeof startTransfer = {
+  ...startTransfer,
+  decide() {
+    const text = { en: 'Transfers are not offered at present.', fa: 'انتقال دارایی در حال حاضر ارائه نمی‌شود.' };
+    return refuse(422, 'trading_halted', text, { scope: 'transfers' });
+  },
+};

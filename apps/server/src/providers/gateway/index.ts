@@ -2,7 +2,7 @@ import type { Rial } from '@goldsilver/domain/money';
 
 export type GatewayName = 'zarinpal' | 'sep' | 'zibal' | 'local';
 
-export interface PaymentRequest {
+interface PaymentRequest {
   depositId: string;
   amountRial: Rial;
   /** The only card that may pay. */

@@ -1,6 +1,6 @@
 import type { PricePerGram } from '@goldsilver/domain/money';
 
-export interface SourcePrice {
+interface SourcePrice {
   /** In rials, whatever the feed counts in. Feeds give no bid and ask. */
   price: PricePerGram;
   /** The source's own time: a dead market still answers. */

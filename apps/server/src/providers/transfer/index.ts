@@ -1,6 +1,6 @@
 import type { Metal, Milligrams } from '@goldsilver/domain/money';
 
-export interface OutgoingTransfer {
+interface OutgoingTransfer {
   /** Ours. A provider must carry out one transfer for it, however often it is submitted. */
   reference: string;
   metal: Metal;
