@@ -32,12 +32,16 @@ export function operatorRoutes(api: Api, services: Services): void {
         done: { en: 'Done', fa: 'انجام‌شده' },
         failed: { en: 'Refused', fa: 'ردشده' },
       }),
+      hold: column.choice('Hold', 'توقف', {
+        frozen: { en: 'Account frozen: do not send', fa: 'حساب مسدود است؛ ارسال نکنید' },
+      }),
       createdAt: column.time,
       customerId: column.hidden,
     },
     source:
       () => sql`select transfer.id, transfer.id as tracking, full_name as "fullName", metal, milligrams as grams, recipient_code as "recipientCode", external_ref as "externalRef",
-      state, transfer.created_at as "createdAt", user_id as "customerId" from transfers transfer join users on users.id = user_id`,
+      state, case when state = 'pending' and frozen_at is not null then 'frozen' end as hold,
+      transfer.created_at as "createdAt", user_id as "customerId" from transfers transfer join users on users.id = user_id`,
   });
 
   api.post(

@@ -31,6 +31,8 @@ describe('through the local provider', () => {
     });
     await server.passSeconds(60);
     expect(await balances(trader)).toMatchObject({ gold: '2.000', lockedGold: '0.500' });
+    const { items } = await (await server.operator()).get(`/operator/transfers?customerId=${trader.id}`);
+    expect(items).toMatchObject([{ state: 'pending', hold: 'frozen' }]);
   });
 
   test('a transfer in is credited once, at the sell price, with no profit', async () => {
