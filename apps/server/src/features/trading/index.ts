@@ -4,10 +4,11 @@ import { routes } from './routes.ts';
 import * as settings from './settings.ts';
 import { books, migrations } from './tables.ts';
 
+export type { OrderView } from './order-view.ts';
 export { type Desk, decideMarketOrder, loadDesk } from './place-order.ts';
 export { postTrade } from './post-trade.ts';
-
 export { commissionRate, minimumOrder } from './settings.ts';
+export { isOpen } from './tables.ts';
 
 export const trading: Feature = {
   name: 'trading',
@@ -17,5 +18,3 @@ export const trading: Feature = {
   jobs: [fillCrossedOrders],
   settings: Object.values(settings),
 };
-export type { OrderView } from './order-view.ts';
-export { isOpen } from './tables.ts';
