@@ -28,7 +28,7 @@ export function routes(api: Api, services: Services): void {
     roles: ['finance'],
     summary: 'Days on which banks and the source market are shut',
     dated: false,
-    columns: { day: column.day('Date', 'تاریخ'), title: column.text('Title', 'مناسبت') },
+    columns: { day: column.day('Date', 'تاریخ'), title: column.text('Occasion', 'مناسبت') },
     source: () => sql`select day as id, day, title from holidays`,
   });
 
@@ -58,7 +58,7 @@ export function routes(api: Api, services: Services): void {
       date: { label: { en: 'Date', fa: 'تاریخ' }, parse: parseDate, example: '1407/01/01' },
       title: {
         label: { en: 'Title', fa: 'مناسبت' },
-        aliases: ['عنوان'],
+        aliases: ['عنوان', 'occasion'],
         parse: textUpTo(200),
         blank: '',
         example: 'نوروز',

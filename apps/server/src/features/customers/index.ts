@@ -3,6 +3,8 @@ import { balanceAdjustment } from './adjust-balance.ts';
 import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
+export { matchingCustomers } from './search.ts';
+
 export const customers: Feature = {
   name: 'customers',
   routes,

@@ -1,40 +1,22 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { operatorCaller } from '../../ledger/index.ts';
-import { done, field, idParams, reasonBody, wire } from '../../platform/api/fields.ts';
+import { done, field, idParams, reasonBody } from '../../platform/api/fields.ts';
 import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { type Api, needsRequestId, roles, route } from '../../platform/api/routes.ts';
 import { audited } from '../../platform/audited.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Services } from '../feature.ts';
-import { freezeAccount, getUser, kycStates } from '../identity/index.ts';
+import { freezeAccount, getUser } from '../identity/index.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
-import { portfolioSchema, readPortfolio } from '../portfolio/index.ts';
 import { activityRoutes } from './activity-routes.ts';
 import { adjustmentRequest, balanceAdjustment } from './adjust-balance.ts';
+import { customerSchema, readCustomer } from './read-customer.ts';
 import { matchingCustomers } from './search.ts';
 
-const NOTES_SHOWN = 100;
-
-const customerSchema = z
-  .object({
-    id: wire.id,
-    phone: z.string(),
-    fullName: z.string().nullable(),
-    nationalId: z.string().nullable(),
-    birthDate: wire.day.nullable(),
-    kycState: z.enum(kycStates),
-    frozen: z.boolean(),
-    holdUntil: wire.instant.nullable(),
-    createdAt: wire.instant,
-    portfolio: portfolioSchema,
-    notes: z.array(z.object({ id: wire.id, author: z.string(), text: z.string(), at: wire.instant })),
-  })
-  .meta({ id: 'Customer' });
-
 export function routes(api: Api, services: Services): void {
-  const { db, clock } = services;
+  const { db } = services;
 
   listRoute(api, services, {
     url: '/operator/customers',
@@ -62,30 +44,11 @@ export function routes(api: Api, services: Services): void {
 
   api.get(
     '/operator/customers/:id',
-    route(roles, 'A customer, with balances and notes', { params: idParams, response: { 200: customerSchema } }),
-    async ({ params: { id } }) => {
-      const notes = db
-        .selectFrom('customer_notes')
-        .innerJoin('operators', 'operators.id', 'operator_id')
-        .select(['customer_notes.id', 'name as author', 'text', 'at'])
-        .where('user_id', '=', id)
-        .orderBy('customer_notes.id', 'desc')
-        .limit(NOTES_SHOWN);
-      const [user, portfolio, written] = await Promise.all([getUser(db, id), readPortfolio(db, id), notes.execute()]);
-      return {
-        id,
-        portfolio,
-        phone: user.phone,
-        fullName: user.full_name,
-        nationalId: user.national_id,
-        birthDate: user.birth_date,
-        kycState: user.kyc_state,
-        frozen: user.frozen_at !== null,
-        holdUntil: user.hold_until && user.hold_until > clock.now() ? user.hold_until.toISOString() : null,
-        createdAt: user.created_at.toISOString(),
-        notes: written.map((note) => ({ ...note, at: note.at.toISOString() })),
-      };
-    },
+    route(roles, 'A customer, with balances, devices, savings plans and notes', {
+      params: idParams,
+      response: { 200: customerSchema },
+    }),
+    ({ params }) => readCustomer(services, params.id),
   );
 
   api.post(

@@ -7,6 +7,7 @@ import { firstIdAt } from '../../platform/ids.ts';
 
 /** A search is common when this many of the newest customers match it. */
 const COMMON = { matches: 20, among: 4_000 };
+const MOST_WORDS = 4;
 const TRACKED_TABLES = ['transactions', 'orders', 'facilities'];
 
 /** Every id of that millisecond is read, and kept when the end of its counter agrees. */
@@ -24,12 +25,16 @@ function ownersOfTrackingNumber(digits: string, instant: Date): RawBuilder<unkno
 
 function numberOrName(digits: string, typed: string): RawBuilder<unknown> {
   if (/^\d+$/.test(digits)) {
-    const phone = parsePhone(digits);
-    const start = phone.ok ? phone.value : digits.replace(/^9/, '09');
+    const local = compact(typed).replace(/^(\+|00)98(?=9)/, '0');
+    const phone = parsePhone(local);
+    const start = phone.ok ? phone.value : local.replace(/^9/, '09');
     return sql`(phone >= ${start} and phone < ${`${start}:`} or national_id = ${digits.padStart(10, '0')})`;
   }
-  const prefix = `'${searchKey(typed).replace(/['\\]/g, '$&$&') || '-'}':*`;
-  return sql`array_to_tsvector(name_keys) @@ ${prefix}::tsquery`;
+  // Starting from each word in turn finds a name that was typed with the family name first.
+  const words = typed.split(/[\s,،]+/).filter(Boolean);
+  const orders = words.slice(0, MOST_WORDS).map((_word, first) => [...words.slice(first), ...words.slice(0, first)]);
+  const prefixes = orders.map((order) => `'${searchKey(order.join('')).replace(/['\\]/g, '$&$&') || '-'}':*`);
+  return sql`array_to_tsvector(name_keys) @@ ${prefixes.join(' | ') || "'-'"}::tsquery`;
 }
 
 /**

@@ -16,4 +16,6 @@ export const migrations: Migrations = {
       at timestamptz not null
     );
     create index on customer_notes (user_id, id);`,
+  // Only a customer's page in the console reads deposits by their owner.
+  '0210_customer_deposits': 'create index on deposits (user_id, id);',
 };

@@ -9,6 +9,11 @@ import { decideApproval } from './decide-approval.ts';
 
 export function approvalRoutes(api: Api, services: Services): void {
   const response = { 200: approvalSchema };
+  const approvers = Object.fromEntries(
+    services.features.flatMap(({ approvals = [] }) =>
+      approvals.map((approval) => [approval.kind, approval.roles.join()]),
+    ),
+  );
 
   listRoute(api, services, {
     url: '/operator/approvals',
@@ -28,9 +33,11 @@ export function approvalRoutes(api: Api, services: Services): void {
       decider: column.text('Decided by', 'تصمیم‌گیرنده'),
       note: column.words('Note', 'توضیح'),
       proposedBy: column.hidden,
+      approvers: column.hidden,
     },
     source:
-      () => sql`select approvals.id, summary, proposer.name as proposer, proposed_at as "proposedAt", state, decider.name as decider, note, proposed_by as "proposedBy"
+      () => sql`select approvals.id, summary, proposer.name as proposer, proposed_at as "proposedAt", state, decider.name as decider, note, proposed_by as "proposedBy",
+        ${JSON.stringify(approvers)}::jsonb ->> kind as approvers
       from approvals join operators proposer on proposer.id = proposed_by left join operators decider on decider.id = decided_by`,
   });
 

@@ -12,6 +12,7 @@ export { hashSetupCode, inviteOperator, newOperator } from './create-operator.ts
 export { hashPassword, newTotpSecret, totpOf } from './credentials.ts';
 export { propose } from './propose.ts';
 export { openOperatorSession, requireRole, roleOfSession } from './sessions.ts';
+export { roleNames } from './staff-routes.ts';
 
 export const operators: Feature = {
   name: 'operators',

@@ -7,15 +7,19 @@ import type { Approval, Services } from '../feature.ts';
 import { type ApprovalView, approvalView } from './approval-view.ts';
 import { approvalColumns } from './tables.ts';
 
-/** `json` is the proposal as `approval.input` reads it: from a route, `JSON.parse(request.rawBody)` with any ids added. */
+/**
+ * `json` is the proposal as `approval.input` reads it: from a route, `JSON.parse(request.rawBody)` with any ids added.
+ * A retry must give the same `json`, so a summary that tells of the present state comes through `describe`.
+ */
 export function propose<Input>(
   { db, clock }: Services,
   approval: Approval<Input>,
   json: object,
   caller: Caller,
+  describe: Approval<Input>['describe'] = approval.describe,
 ): Promise<ApprovalView> {
   const { kind } = approval;
-  const summary = approval.describe(parseOrRefuse(approval.input, json));
+  const summary = describe(parseOrRefuse(approval.input, json));
   const input = JSON.stringify(json);
   const now = clock.now();
 

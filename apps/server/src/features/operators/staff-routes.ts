@@ -12,7 +12,7 @@ import { approvalSchema } from './approval-view.ts';
 import { hashSetupCode, inviteOperator, newOperator } from './create-operator.ts';
 import { propose } from './propose.ts';
 
-const roleNames = {
+export const roleNames = {
   admin: { en: 'Admin', fa: 'مدیر' },
   finance: { en: 'Finance', fa: 'مالی' },
   compliance: { en: 'Compliance', fa: 'تطبیق' },
@@ -25,7 +25,7 @@ export const invitation = defineApproval({
   roles: [],
   input: newOperator.extend({ setupHash: z.string() }),
   describe: ({ name, username, role }) => ({
-    en: `Give ${name} (${username}) new credentials as ${role}`,
+    en: `Give ${name} (${username}) new credentials as ${roleNames[role].en}`,
     fa: `صدور دسترسی ${roleNames[role].fa} برای ${name} (${username})`,
   }),
   apply: (services, { setupHash, ...operator }, { actorId }) =>
@@ -40,7 +40,7 @@ export const roleChange = defineApproval({
   roles: [],
   input: z.object({ id: field.id, name: z.string(), from: z.enum(roles), role: z.enum(roles) }),
   describe: ({ name, role }) => ({
-    en: `Change the role of ${name} to ${role}`,
+    en: `Change the role of ${name} to ${roleNames[role].en}`,
     fa: `تغییر نقش ${name} به ${roleNames[role].fa}`,
   }),
   apply: (services, { id, from, role }, { actorId }) =>
@@ -129,22 +129,4 @@ export function staffRoutes(api: Api, services: Services): void {
         return { subjectId: params.id, after };
       }),
   );
-
-  listRoute(api, services, {
-    url: '/operator/audit',
-    roles: ['compliance', 'finance'],
-    summary: 'The audit log. `q` is an action, a username or the id of a subject',
-    columns: {
-      at: column.time,
-      operator: column.text('Operator', 'اپراتور'),
-      action: column.code('Action', 'اقدام'),
-      subject: column.code('Subject', 'موضوع'),
-      before: column.json('Before', 'پیش از تغییر'),
-      after: column.json('After', 'پس از تغییر'),
-    },
-    searched: true,
-    source: (q) => sql`select log.id, at, name as operator, action, subject_id as subject, before, after
-      from audit_log log left join operators on operators.id = operator_id
-      where ${q ? sql`action = ${q} or subject_id = ${q} or operator_id = (select id from operators where username = lower(${q}))` : true}`,
-  });
 }

@@ -1,8 +1,17 @@
+import type { Text } from '@goldsilver/domain/format';
 import { z } from 'zod';
 import { type DealerAccount, defineCommand, line } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
 import { refuse } from '../../platform/refusal.ts';
 import { bankMovementKinds } from './tables.ts';
+
+export const bankMovementNames: Record<(typeof bankMovementKinds)[number], Text> = {
+  gateway_settlement: { en: 'Gateway settlement', fa: 'تسویهٔ درگاه' },
+  capital_in: { en: 'Capital in', fa: 'آوردهٔ سرمایه' },
+  capital_out: { en: 'Capital out', fa: 'برداشت سرمایه' },
+  expense: { en: 'Expense', fa: 'هزینه' },
+  vat_paid: { en: 'VAT paid', fa: 'پرداخت مالیات' },
+};
 
 export const bankMovementRequest = z.object({
   kind: z.enum(bankMovementKinds),

@@ -1,50 +1,24 @@
-import { metals, sum, toGrams, worth } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import {
-  type Asset,
-  customerAccounts,
-  dealerAccounts,
-  entryNames,
-  operatorCaller,
-  readTotals,
-} from '../../ledger/index.ts';
-import { field, wire } from '../../platform/api/fields.ts';
+import { customerAccounts, dealerAccounts, entryNames, operatorCaller } from '../../ledger/index.ts';
+import { wire } from '../../platform/api/fields.ts';
 import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
-import { loadMarket } from '../prices/index.ts';
 import { auditBooks } from './audit-books.ts';
-import { bankMovementRequest, recordBankMovement } from './bank-movements.ts';
-import { closeDay } from './daily-close.ts';
+import { bankMovementNames, bankMovementRequest, recordBankMovement } from './bank-movements.ts';
 
-const account = column.choice('Account', 'حساب', { ...customerAccounts, ...dealerAccounts });
+const accountNames = { ...customerAccounts, ...dealerAccounts };
+const account = column.choice('Account', 'حساب', accountNames);
 const amounts = {
   rial: column.rial('Rials (credit +)', 'ریال (بستانکار +)'),
   gold: column.grams('Gold (g)', 'طلا (گرم)'),
   silver: column.grams('Silver (g)', 'نقره (گرم)'),
 };
-const spell = (asset: Asset, amount: bigint): string => (asset === 'rial' ? String(amount) : toGrams(amount));
-
-const resultSchema = z.object({
-  lines: z.array(z.object({ label: wire.text, rial: wire.rial })),
-  totalRial: wire.rial,
-});
-const closeSchema = z.object({
-  lines: z.array(
-    z.object({
-      label: wire.text,
-      asset: z.enum(['rial', ...metals]),
-      ledger: z.string(),
-      outside: z.string(),
-      difference: z.string(),
-    }),
-  ),
-});
 
 export function booksRoutes(api: Api, services: Services): void {
-  const { db, runner } = services;
+  const { runner } = services;
 
   api.get(
     '/operator/books/check',
@@ -59,10 +33,15 @@ export function booksRoutes(api: Api, services: Services): void {
     roles: ['finance'],
     summary: 'The trial balance. Each column adds up to zero',
     dated: false,
-    columns: { account, ...amounts },
-    source:
-      () => sql`select account as id, account, sum(balance) filter (where asset = 'rial') as rial, sum(balance) filter (where asset = 'gold') as gold,
-      sum(balance) filter (where asset = 'silver') as silver from account_totals group by account`,
+    columns: {
+      account: { ...account, choices: { ...accountNames, total: { en: 'Total', fa: 'جمع کل' } } },
+      ...amounts,
+    },
+    // A list runs from its highest id down, so these ids give the order of the chart of accounts, and then the total.
+    source: () => sql`select coalesce(array_position(${Object.keys(accountNames).reverse()}::text[], account), 0) as id,
+        coalesce(account, 'total') as account, sum(balance) filter (where asset = 'rial') as rial,
+        sum(balance) filter (where asset = 'gold') as gold, sum(balance) filter (where asset = 'silver') as silver
+      from account_totals group by rollup (account_totals.account)`,
   });
 
   listRoute(api, services, {
@@ -72,59 +51,18 @@ export function booksRoutes(api: Api, services: Services): void {
     subKey: 'line',
     columns: {
       at: column.time,
-      tracking: column.tracking,
+      tracking: { ...column.tracking, label: { en: 'Entry number', fa: 'شمارهٔ سند' } },
       kind: column.words('Entry', 'شرح'),
       account,
+      fullName: column.customer,
       ...amounts,
       customerId: column.hidden,
     },
     source:
       () => sql`select entry_id as id, line, at, entry_id as tracking, ${JSON.stringify(entryNames)}::jsonb -> kind as kind, account, user_id as "customerId",
+      (select full_name from users where id = user_id) as "fullName",
       case asset when 'rial' then amount end as rial, case asset when 'gold' then amount end as gold, case asset when 'silver' then amount end as silver from postings`,
   });
-
-  api.get(
-    '/operator/books/result',
-    route(['finance'], "The dealer's own result so far, with unsold metal at the sell price", {
-      response: { 200: resultSchema },
-    }),
-    async () => {
-      const [total, market] = await Promise.all([readTotals(db), loadMarket(db)]);
-      const unsold = sum(metals.map((metal) => worth(total('free_metal', metal), market[metal]?.sell ?? 0n)));
-      const spread = {
-        label: { en: 'Spread, and price changes on unsold metal', fa: 'فاصلهٔ خرید و فروش و تغییر ارزش فلز آزاد' },
-        rial: total('trading', 'rial') + total('metal_cost', 'rial') + unsold,
-      };
-      const lines = [
-        spread,
-        ...(['commission', 'store', 'fees', 'expenses', 'adjustments'] as const).map((name) => ({
-          label: dealerAccounts[name],
-          rial: total(name, 'rial'),
-        })),
-      ];
-      return {
-        lines: lines.map(({ label, rial }) => ({ label, rial: String(rial) })),
-        totalRial: String(sum(lines.map(({ rial }) => rial))),
-      };
-    },
-  );
-
-  api.get(
-    '/operator/books/close',
-    route(['finance'], "A day's close, with each difference", {
-      querystring: z.object({ day: field.day }),
-      response: { 200: closeSchema },
-    }),
-    async ({ query }) => ({
-      lines: (await closeDay(db, query.day)).map(({ label, asset, ledger, outside }) => ({
-        label,
-        asset,
-        ledger: spell(asset, ledger),
-        outside: spell(asset, outside),
-        difference: spell(asset, ledger - outside),
-      })),
-    }),
-  );
 
   listRoute(api, services, {
     url: '/operator/books/bank',
@@ -132,13 +70,7 @@ export function booksRoutes(api: Api, services: Services): void {
     summary: "The dealer's own bank movements",
     columns: {
       day: column.day('Date', 'تاریخ'),
-      kind: column.choice('Kind', 'نوع', {
-        gateway_settlement: { en: 'Gateway settlement', fa: 'تسویهٔ درگاه' },
-        capital_in: { en: 'Capital in', fa: 'آوردهٔ سرمایه' },
-        capital_out: { en: 'Capital out', fa: 'برداشت سرمایه' },
-        expense: { en: 'Expense', fa: 'هزینه' },
-        vat_paid: { en: 'VAT paid', fa: 'پرداخت مالیات' },
-      }),
+      kind: column.choice('Kind', 'نوع', bankMovementNames),
       amountRial: column.amount,
       reference: column.text('Reference', 'شمارهٔ سند'),
     },

@@ -1,8 +1,11 @@
 import { readTotals } from '../../ledger/index.ts';
 import type { Alert, Feature, Services } from '../feature.ts';
 import { auditDaily, booksAlerts } from './audit-books.ts';
+import { auditLogRoute } from './audit-log-route.ts';
 import { booksRoutes } from './books-routes.ts';
+import { closeRoute } from './close-route.ts';
 import { rollUpTrading } from './daily-trading.ts';
+import { resultRoute } from './result-route.ts';
 import { migrations } from './tables.ts';
 import { todayRoutes } from './today-routes.ts';
 
@@ -22,6 +25,9 @@ export const reports: Feature = {
   routes(api, services) {
     todayRoutes(api, services);
     booksRoutes(api, services);
+    resultRoute(api, services);
+    closeRoute(api, services);
+    auditLogRoute(api, services);
   },
   alerts: async (services) => (await Promise.all([booksAlerts(services), cashAlerts(services)])).flat(),
 };

@@ -22,11 +22,17 @@ test("a day's trading shows once on Today, in the result, the trial balance and 
   expect(
     (await operator.get('/operator/books/balances')).items.reduce((total, { rial }) => total + BigInt(rial ?? 0), 0n),
   ).toBe(0n);
+  expect((await operator.get('/operator/books/balances')).items.at(-1)).toMatchObject({
+    account: 'total',
+    rial: '0',
+    gold: '0.000',
+  });
 
   const first = await operator.get(`/operator/books/journal?customerId=${trader.id}&limit=1`);
   const rest = await operator.get(
     `/operator/books/journal?customerId=${trader.id}&cursor=${encodeURIComponent(first.nextCursor)}`,
   );
+  expect(first.items[0].fullName).toBe('مشتری نمونه');
   expect([...first.items, ...rest.items].map(({ rial, gold }) => rial ?? gold)).toEqual([
     '-1.000',
     '8905250',
@@ -51,6 +57,34 @@ test("the daily close lists a gateway's unsettled deposits until the settlement 
   expect([(await operator.refused('/operator/books/bank', settlement)).code, (await differences())[0]]).toEqual([
     'already_recorded',
     '0',
+  ]);
+  expect((await operator.get('/operator/books/close?day=2032-05-03&format=csv')).split('\r\n').slice(1, 4)).toEqual([
+    `"Deposits credited, against the gateways' settlements",700000,700000,0`,
+    'Sandbox gateway,700000,,',
+    'Settlement S-1,,700000,',
+  ]);
+});
+
+test('the daily close names the Paya batch that still lacks a result', async () => {
+  const [trader, operator] = [await server.trader({ rial: '3000000' }), await server.operator('finance')];
+  await server.moveClock('2032-05-04T05:00:00Z');
+  const withdraw = (amountRial) => trader.post('/withdrawals', { amountRial, cardId: trader.cardId });
+  const [paid] = [await withdraw('1000000'), await withdraw('2000000')];
+  await server.moveClock('2032-05-04T07:00:00Z');
+  await operator.post(`/operator/withdrawals/${paid.id}/settle`);
+  const [batch] = (await operator.get('/operator/paya')).items;
+  const figures = { ledger: '3000000', outside: '1000000', difference: '2000000' };
+  expect((await operator.get('/operator/books/close?day=2032-05-04')).lines[1]).toMatchObject({
+    ...figures,
+    parts: [{ ...figures, batchId: batch.id, label: { en: 'Batch 1', fa: 'دستهٔ ۱' } }],
+  });
+});
+
+test('the result exports, and the export is logged', async () => {
+  const operator = await server.operator('finance');
+  expect(await operator.get('/operator/books/result?format=csv')).toContain('Commission,89750\r\n');
+  expect((await operator.get('/operator/audit?limit=1')).items).toMatchObject([
+    { action: 'reports.export', subject: 'Result' },
   ]);
 });
 

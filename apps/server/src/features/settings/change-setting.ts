@@ -1,9 +1,12 @@
+import type { Text } from '@goldsilver/domain/format';
 import { z } from 'zod';
+import { wire } from '../../platform/api/fields.ts';
 import { parseOrRefuse } from '../../platform/api/validate.ts';
 import { audited } from '../../platform/audited.ts';
 import { notFound, refuse } from '../../platform/refusal.ts';
 import type { Setting } from '../../platform/settings.ts';
 import { defineApproval, type Services } from '../feature.ts';
+import { spellSetting } from './spell-setting.ts';
 
 export const settingValue = z.union([z.string().max(2_000), z.number(), z.boolean()]);
 
@@ -11,13 +14,21 @@ export function allSettings({ features }: Services): Setting[] {
   return features.flatMap(({ settings }) => settings ?? []);
 }
 
+export function findSetting(services: Services, key: string): Setting | undefined {
+  return allSettings(services).find((setting) => setting.key === key);
+}
+
+/** The value in force, as it was typed. */
+export function typedValue({ settings }: Services, setting: Setting): z.infer<typeof settingValue> {
+  return settingValue.parse(settings.stored(setting) ?? setting.initial);
+}
+
 /** The setting, once it is clear that it can take this value now. */
 export async function checkedSetting(services: Services, key: string, value: unknown): Promise<Setting> {
-  const setting = allSettings(services).find((candidate) => candidate.key === key);
+  const setting = findSetting(services, key);
   if (!setting) throw notFound();
   parseOrRefuse(z.object({ value: setting.schema }), { value });
-  const reason =
-    value === (services.settings.stored(setting) ?? setting.initial) ? undefined : await setting.fixed?.(services.db);
+  const reason = value === typedValue(services, setting) ? undefined : await setting.fixed?.(services.db);
   if (reason) throw refuse(422, 'setting_fixed', reason);
   return setting;
 }
@@ -31,17 +42,26 @@ export async function changeSetting(
 ): Promise<void> {
   const setting = await checkedSetting(services, key, value);
   await audited(services, { id: operatorId }, 'settings.change', async (trx) => {
-    const before = services.settings.stored(setting) ?? setting.initial;
+    const before = typedValue(services, setting);
     await services.settings.set(trx, setting, value);
     return { subjectId: key, before, after: value };
   });
   await services.settings.refresh();
 }
 
+/** What the second operator reads: the value in force and the one proposed. */
+export function summariseChange(services: Services, setting: Setting, value: unknown): Text {
+  const [from, to] = [spellSetting(setting, typedValue(services, setting)), spellSetting(setting, value)];
+  return {
+    en: `Change "${setting.label.en}" from ${from.en} to ${to.en}`,
+    fa: `تغییر «${setting.label.fa}» از ${from.fa} به ${to.fa}`,
+  };
+}
+
 export const settingChange = defineApproval({
   kind: 'settings.change',
   roles: ['finance'],
-  input: z.object({ key: z.string(), label: z.object({ fa: z.string(), en: z.string() }), value: settingValue }),
-  describe: ({ label, value }) => ({ en: `Set "${label.en}" to ${value}`, fa: `تغییر «${label.fa}» به ${value}` }),
+  input: z.object({ key: z.string(), label: wire.text, value: settingValue }),
+  describe: ({ label }) => label,
   apply: (services, { key, value }, { actorId }) => changeSetting(services, key, value, actorId),
 });

@@ -1,11 +1,21 @@
 import { z } from 'zod';
-import { operatorCaller, readTotals } from '../../ledger/index.ts';
+import { operatorCaller } from '../../ledger/index.ts';
 import { wire } from '../../platform/api/fields.ts';
 import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
-import { allSettings, changeSetting, checkedSetting, settingChange, settingValue } from './change-setting.ts';
+import {
+  allSettings,
+  changeSetting,
+  checkedSetting,
+  settingChange,
+  settingValue,
+  summariseChange,
+  typedValue,
+} from './change-setting.ts';
+import { checklist, checklistSchema } from './checklist.ts';
 import { minimumAppVersion } from './settings.ts';
+import { spellSetting } from './spell-setting.ts';
 
 const settingsSchema = z.object({
   items: z.array(
@@ -13,54 +23,18 @@ const settingsSchema = z.object({
       key: z.string(),
       label: wire.text,
       kind: z.string(),
-      choices: z.array(z.string()).optional(),
+      choices: z.array(z.object({ value: settingValue, label: wire.text })).optional(),
       value: settingValue,
+      shown: wire.text,
+      proposed: wire.text.nullable().meta({ description: 'The value that awaits a second operator' }),
       money: z.boolean(),
     }),
   ),
-  checklist: z.array(z.object({ text: wire.text, done: z.boolean() })),
+  checklist: checklistSchema,
 });
 
-/** What must be so before real customers come. */
-async function checklist(services: Services): Promise<z.infer<typeof settingsSchema>['checklist']> {
-  const { db, config, settings } = services;
-  const admins = await db
-    .selectFrom('operators')
-    .select('id')
-    .where('role', '=', 'admin')
-    .where('disabled_at', 'is', null)
-    .where('password_hash', 'is not', null)
-    .limit(2)
-    .execute();
-  const total = await readTotals(db);
-  return [
-    {
-      text: {
-        en: 'The server runs live, with real providers',
-        fa: 'سرور در حالت واقعی و با سرویس‌های واقعی اجرا می‌شود',
-      },
-      done: config.mode === 'live',
-    },
-    { text: { en: 'Two admins can sign in', fa: 'دو مدیر امکان ورود دارند' }, done: admins.length === 2 },
-    {
-      text: { en: 'The vault has gold to sell', fa: 'خزانه طلای آزاد برای فروش دارد' },
-      done: total('free_metal', 'gold') > 0n,
-    },
-    {
-      text: { en: "The dealer's bank balance is recorded", fa: 'موجودی حساب بانکی ثبت شده است' },
-      done: total('bank', 'rial') < 0n,
-    },
-    ...allSettings(services)
-      .filter(({ needsConfirming }) => needsConfirming)
-      .map((setting) => ({
-        text: { en: `Confirm: ${setting.label.en}`, fa: `تأیید: ${setting.label.fa}` },
-        done: settings.stored(setting) !== undefined,
-      })),
-  ];
-}
-
 export function routes(api: Api, services: Services): void {
-  const { config, settings } = services;
+  const { config, db, settings } = services;
 
   api.get(
     '/config',
@@ -76,14 +50,28 @@ export function routes(api: Api, services: Services): void {
   api.get(
     '/operator/settings',
     route(['finance'], 'Every setting, and the going-live checklist', { response: { 200: settingsSchema } }),
-    async () => ({
-      items: allSettings(services).map((setting) => ({
-        ...setting,
-        choices: setting.choices && [...setting.choices],
-        value: settingValue.parse(settings.stored(setting) ?? setting.initial),
-      })),
-      checklist: await checklist(services),
-    }),
+    async () => {
+      const proposals = await db
+        .selectFrom('approvals')
+        .select('input')
+        .where('state', '=', 'pending')
+        .where('kind', '=', settingChange.kind)
+        .orderBy('id', 'desc')
+        .execute();
+      const changes = proposals.map(({ input }) => settingChange.input.parse(input));
+      const items = allSettings(services).map((setting) => {
+        const [value, change] = [typedValue(services, setting), changes.find(({ key }) => key === setting.key)];
+        const choices = setting.kind === 'boolean' ? [true, false] : setting.choices;
+        return {
+          ...setting,
+          value,
+          shown: spellSetting(setting, value),
+          proposed: change ? spellSetting(setting, change.value) : null,
+          choices: choices?.map((choice) => ({ value: choice, label: spellSetting(setting, choice) })),
+        };
+      });
+      return { items, checklist: await checklist(services) };
+    },
   );
 
   api.put(
@@ -100,9 +88,13 @@ export function routes(api: Api, services: Services): void {
     ),
     async (request) => {
       const { value } = request.body;
-      const { key, label, money } = await checkedSetting(services, request.params.key, value);
-      if (money)
-        return { approval: await propose(services, settingChange, { key, label, value }, operatorCaller(request)) };
+      const { key } = request.params;
+      const setting = await checkedSetting(services, key, value);
+      if (setting.money) {
+        const [change, caller] = [{ key, value, label: setting.label }, operatorCaller(request)];
+        const summary = summariseChange(services, setting, value);
+        return { approval: await propose(services, settingChange, change, caller, () => summary) };
+      }
       await changeSetting(services, key, value, request.operator.id);
       return { approval: null };
     },

@@ -1,5 +1,5 @@
-import { formatGrams, type Language, metalName, type Text } from '@goldsilver/domain/format';
-import { type Metal, type Milligrams, metals, sum } from '@goldsilver/domain/money';
+import type { Text } from '@goldsilver/domain/format';
+import { type Metal, type Milligrams, metals } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { type Changes, type Decision, defineCommand, type EntryKind, line } from '../../ledger/index.ts';
@@ -7,6 +7,7 @@ import { field } from '../../platform/api/fields.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { refuse } from '../../platform/refusal.ts';
 import { defineApproval } from '../feature.ts';
+import { describeMovements } from './describe-movements.ts';
 import { finenessOf } from './settings.ts';
 import type { Movement } from './tables.ts';
 
@@ -23,7 +24,7 @@ export const movementRequest = z.object({
     description: 'Paid from the bank account for metal in, or received for metal out',
   }),
 });
-type MovementRequest = z.output<typeof movementRequest>;
+export type MovementRequest = z.output<typeof movementRequest>;
 
 /** Writes the vault's own record of a movement. The caller posts the other side of `vault`. */
 export function recordMovement(changes: Changes, movement: Omit<Movement, 'id' | 'at'>): void {
@@ -104,28 +105,11 @@ export const moveMetal = defineCommand<MovementRequest[], Set<string>, { movemen
   },
 });
 
-function describe(movements: MovementRequest[], language: Language): string {
-  const words = {
-    in: { en: 'into the vault', fa: 'ورود به خزانه' },
-    out: { en: 'out of the vault', fa: 'خروج از خزانه' },
-  };
-  const part = (metal: Metal, direction: 'in' | 'out'): string[] => {
-    const some = movements.filter((movement) => movement.metal === metal && movement.direction === direction);
-    const receipts = [...new Set(some.map(({ receipt, purity }) => `${receipt} / ${purity}`))].slice(0, 5).join(', ');
-    return some.length > 0
-      ? [
-          `${formatGrams(sum(some.map(({ weightGrams }) => weightGrams)), language)} ${metalName(metal, language)}, ${words[direction][language]} (${receipts})`,
-        ]
-      : [];
-  };
-  return metals.flatMap((metal) => [...part(metal, 'in'), ...part(metal, 'out')]).join('; ');
-}
-
 export const vaultMovement = defineApproval({
   kind: 'vault.move',
   roles: ['finance'],
   input: z.object({ movements: z.array(movementRequest) }),
-  describe: ({ movements }) => ({ en: describe(movements, 'en'), fa: describe(movements, 'fa') }),
+  describe: ({ movements }) => ({ en: describeMovements(movements, 'en'), fa: describeMovements(movements, 'fa') }),
   apply: ({ runner }, { movements }, caller) => runner.run(moveMetal, movements, caller),
 });
 

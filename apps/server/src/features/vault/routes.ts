@@ -86,7 +86,7 @@ export function routes(api: Api, services: Services): void {
     columns: {
       at: column.time,
       metal: column.metal,
-      milligrams: column.grams('Held grams', 'گرم معادل'),
+      milligrams: column.grams('Grams at the held fineness', 'وزن به عیار حساب'),
       weight: column.weight,
       purity: column.count('Purity', 'عیار'),
       serial: column.code('Serial number', 'شمارهٔ سریال'),
@@ -123,7 +123,12 @@ export function routes(api: Api, services: Services): void {
         example: 'A-1001',
       },
       receipt: { label: { en: 'Receipt', fa: 'رسید' }, parse: textUpTo(100), example: 'R-17' },
-      costRial: { label: { en: 'Cost', fa: 'بها' }, parse: parseRial, example: '34000000000' },
+      costRial: {
+        label: { en: 'Cost', fa: 'بها' },
+        aliases: ['Cost (rials)', 'بها (ریال)'],
+        parse: parseRial,
+        example: '34000000000',
+      },
     },
     async check(table) {
       const inVault = await loadSerialsInVault(

@@ -23,7 +23,9 @@ const inTurn = oneAtATime();
 const form = z.object({ file: fileField });
 const answer = z
   .object({
-    columns: z.array(z.object({ key: z.string(), label: wire.text })),
+    columns: z.array(
+      z.object({ key: z.string(), label: wire.text, choices: z.record(z.string(), wire.text).optional() }),
+    ),
     rows: z.array(z.record(z.string(), z.unknown())),
     rowCount: z.int(),
     problems: z.array(z.object({ row: z.int(), column: z.string(), code: z.string(), detail: z.string() })),
@@ -56,8 +58,11 @@ export function importRoute<Row extends object>(
     }),
     (request, reply) => {
       const language = languageOf(request);
-      const rows = [entries.map(([, { label }]) => label[language]), entries.map(([, { example }]) => example)];
-      return sendTable(reply, 'template', [rows], {
+      const rows = [
+        entries.map(([, { label }]) => label[language]),
+        entries.map(([, { example, parse }]) => parse.choices?.[example]?.[language] ?? example),
+      ];
+      return sendTable(reply, `${url.split('/').at(-2)}-template`, [rows], {
         format: request.query.format,
         rightToLeft: language === 'fa',
         forMachine: true,
@@ -82,7 +87,7 @@ export function importRoute<Row extends object>(
         return table;
       });
       return {
-        columns: entries.map(([key, { label }]) => ({ key, label })),
+        columns: entries.map(([key, { label, parse }]) => ({ key, label, choices: parse.choices })),
         rows: JSON.parse(toJson(rows.slice(0, PREVIEW_ROWS).map(({ row: _number, ...values }) => view(values as Row)))),
         rowCount: rows.length,
         problems: problems

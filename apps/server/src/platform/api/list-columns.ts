@@ -15,7 +15,7 @@ export const columnKinds = [
   'day',
   'choice',
   'tracking',
-  'json',
+  'lines',
   'hidden',
 ] as const;
 type Kind = (typeof columnKinds)[number];
@@ -25,6 +25,7 @@ export interface Column {
   kind: Kind;
   label: Text;
   choices?: Record<string, Text>;
+  spell?(value: unknown, language: Language): string;
 }
 
 const ofKind =
@@ -48,7 +49,11 @@ export const column = {
   count: ofKind('count'),
   instant: ofKind('instant'),
   day: ofKind('day'),
-  json: ofKind('json'),
+  /** Lines of text that `spell` makes from the row's value. */
+  lines: <Value>(en: string, fa: string, spell: (value: Value, language: Language) => string): Column => ({
+    ...ofKind('lines')(en, fa),
+    spell,
+  }),
   /** Also a filter. */
   choice,
   /** From an id. */
@@ -64,12 +69,12 @@ export const column = {
   state: (choices: Record<string, Text>): Column => choice('State', 'وضعیت', choices),
 };
 
-export function wireValue({ kind }: Column, value: unknown, language: Language): string | null {
+export function wireValue({ kind, spell }: Column, value: unknown, language: Language): string | null {
   if (value === null || value === undefined) return null;
   if (value instanceof Date) return value.toISOString();
   if (kind === 'grams') return toGrams(BigInt(value as bigint));
   if (kind === 'words') return (value as Text)[language];
-  if (kind === 'json') return JSON.stringify(value);
+  if (spell) return spell(value, language) || null;
   return kind === 'tracking' ? trackingNumber(String(value)) : String(value);
 }
 

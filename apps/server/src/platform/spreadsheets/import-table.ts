@@ -1,4 +1,4 @@
-import { languages, type Text } from '@goldsilver/domain/format';
+import { formatNumber, languages, type Text } from '@goldsilver/domain/format';
 import { type Parsed, searchKey, understood, unreadable } from '@goldsilver/domain/typing';
 import { invalidRequest } from '../refusal.ts';
 import { eachInTurns } from '../take-turns.ts';
@@ -8,11 +8,17 @@ import { readCells } from './read-cells.ts';
 /** No column takes more, and no parser is shown more. */
 const LONGEST_CELL = 1_000;
 
+interface CellParser<Value> {
+  (text: string): Parsed<Value>;
+  /** What each value is called in the template and the preview. */
+  choices?: Record<string, Text>;
+}
+
 export interface ImportColumn<Value> {
   /** The column answers to its key, to either label, and to any alias, however they are typed. */
   label: Text;
   aliases?: string[];
-  parse(text: string): Parsed<Value>;
+  parse: CellParser<Value>;
   /** What an empty cell means. A column with this can be left out. */
   blank?: Value;
   example: string;
@@ -33,8 +39,8 @@ export interface ImportedTable<Row> {
   problems: RowProblem[];
 }
 
-/** A cell that must be one of some words, in either language. */
-export function oneOf<Value extends string>(words: Record<Value, string[]>): (text: string) => Parsed<Value> {
+/** A cell that must be one of some words, in either language. A value's first spelling is its Persian name. */
+export function oneOf<Value extends string>(words: Record<Value, string[]>): CellParser<Value> {
   const entries = Object.entries(words) as [Value, string[]][];
   const values = new Map(
     entries.flatMap(([value, spellings]) => [value, ...spellings].map((word) => [searchKey(word), value] as const)),
@@ -44,10 +50,15 @@ export function oneOf<Value extends string>(words: Record<Value, string[]>): (te
     `Write one of: ${Object.keys(words).join(', ')}.`,
     `یکی از این‌ها را بنویسید: ${entries.map(([value, [first]]) => first ?? value).join('، ')}.`,
   );
-  return (text) => {
+  function parse(text: string): Parsed<Value> {
     const value = values.get(text) ?? values.get(searchKey(text));
     return value ? understood(value) : unknown;
-  };
+  }
+  const names = entries.map(([value, [fa = value]]) => [
+    value,
+    { fa, en: value.replace(/[A-Z]/g, ' $&').toLowerCase() },
+  ]);
+  return Object.assign(parse, { choices: Object.fromEntries(names) });
 }
 
 export function textUpTo(maxLength: number): (text: string) => Parsed<string> {
@@ -70,7 +81,14 @@ function readCell<Value>(column: ImportColumn<Value>, cell: string): Parsed<Valu
       'Save the file as CSV UTF-8 or xlsx.',
       'فایل را با قالب CSV UTF-8 یا xlsx ذخیره کنید.',
     );
-  return column.parse(cell);
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(cell))
+    return unreadable(
+      'rounded_number',
+      'Excel has rounded this long number. Format the column as text, and enter it again.',
+      'اکسل این عدد بلند را گرد کرده است. قالب ستون را «متن» کنید و عدد را دوباره بنویسید.',
+    );
+  // Our own CSV writes a code as ="007", so that Excel keeps its zeros.
+  return column.parse(cell.startsWith('=') ? cell.replace(/^="(\d+)"$/, '$1') : cell);
 }
 
 /** Reads a table as people save it. A faulty row is reported by its number and left out. */
@@ -163,7 +181,11 @@ export function siftRepeats<Row>(
   return sift(table, (row) => {
     const first = firstRows.get(keyOf(row));
     if (first)
-      return { column, code: 'repeated', text: { en: `This repeats row ${first}.`, fa: `تکرار ردیف ${first} است.` } };
+      return {
+        column,
+        code: 'repeated',
+        text: { en: `This repeats row ${first}.`, fa: `تکرار ردیف ${formatNumber(first, 'fa')} است.` },
+      };
     firstRows.set(keyOf(row), row.row);
     return undefined;
   });
