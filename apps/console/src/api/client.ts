@@ -20,7 +20,8 @@ export const useSession = create<{ token?: string; language: Language }>()(
 
 export const queries = new QueryClient({
   defaultOptions: {
-    queries: { retry: (failures, error) => failures < 1 && isUnknownOutcome(error) },
+    // Left to itself, a query waits in silence while the browser is offline.
+    queries: { networkMode: 'always', retry: (failures, error) => failures < 1 && isUnknownOutcome(error) },
     mutations: { networkMode: 'always' },
   },
 });

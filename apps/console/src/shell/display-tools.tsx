@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { ActionIcon, Badge, Button, useMantineColorScheme } from '@mantine/core';
+import { ActionIcon, Button, useMantineColorScheme } from '@mantine/core';
 import { SunMoon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { queries, useGet, useSession } from '~/api/client';
+import { Mark } from '~/ui';
 
 export function DisplayTools(): ReactNode {
   const { t } = useLingui();
@@ -14,11 +15,17 @@ export function DisplayTools(): ReactNode {
   }
   return (
     <>
-      {useGet('/config').data?.mode === 'sandbox' ? <Badge variant="filled">{t`Sandbox`}</Badge> : null}
-      <Button size="xs" lang={other} onClick={switchLanguage} data-testid="language">
+      {useGet('/config').data?.mode === 'sandbox' ? <Mark tone="waiting">{t`Sandbox`}</Mark> : null}
+      <Button lang={other} onClick={switchLanguage} data-testid="language">
         {other === 'fa' ? 'فارسی' : 'English'}
       </Button>
-      <ActionIcon variant="default" size={30} aria-label={t`Theme`} onClick={toggleColorScheme}>
+      <ActionIcon
+        variant="default"
+        size={30}
+        aria-label={t`Light or dark`}
+        data-testid="theme"
+        onClick={toggleColorScheme}
+      >
         <SunMoon size={16} />
       </ActionIcon>
     </>

@@ -1,103 +1,85 @@
 import { useLingui } from '@lingui/react/macro';
-import { Button, Kbd, Modal, Stack, Text } from '@mantine/core';
-import { useDisclosure, useHotkeys } from '@mantine/hooks';
-import { notifications } from '@mantine/notifications';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { openFile } from '~/api/client';
-import { approvalIn, Form, type FormProps } from './form';
-import type { FormField } from './form-input';
-import { useFormat } from './use-format';
+import { Button, Kbd, Text } from '@mantine/core';
+import { type ReactNode, use, useRef, useState } from 'react';
+import { announceOutcome } from './announce';
+import { Dialog } from './dialog';
+import { Form, type FormFields, type FormProps } from './form';
+import { RowContext, RowFacts } from './row-facts';
+import { Warning } from './states';
+import { useKey } from './use-key';
 
-interface Props<Name extends string, Result> extends FormProps<Name, Result> {
+interface Props<Fields extends FormFields, Result> extends FormProps<Fields, Result> {
   /** What will happen, said before it does. */
   question?: string;
-  /** The page's main action. Others are small, to fit a row. */
   main?: boolean;
   hotkey?: string;
   testId: string;
 }
 
-/** A button that asks first, in a dialog, and then says what the server did. */
-export function Action<Name extends string = never, Result = unknown>({
+/** A button that asks first, in a dialog that repeats the row it belongs to, and then says what the server did. */
+export function Action<const Fields extends FormFields = Record<never, never>, Result = unknown>({
   question,
   main,
   hotkey,
   testId,
   onDone,
   ...form
-}: Props<Name, Result>): ReactNode {
+}: Props<Fields, Result>): ReactNode {
   const { t } = useLingui();
-  const { text } = useFormat();
-  const [opened, { open, close }] = useDisclosure();
-  useHotkeys(hotkey ? [[`Key${hotkey}`, open, { usePhysicalKeys: true }]] : []);
+  const row = use(RowContext);
+  const [stage, setStage] = useState<'closed' | 'open' | 'leaving'>('closed');
+  const typed = useRef(false);
+  useKey(hotkey && `Key${hotkey}`, () => setStage('open'));
+
+  function close(): void {
+    typed.current = false;
+    setStage('closed');
+  }
 
   function finish(result: Result): void {
-    const approval = approvalIn(result);
     close();
-    if (approval?.state === 'failed')
-      notifications.show({ color: 'red', autoClose: false, message: approval.note && text(approval.note) });
-    else
-      notifications.show({
-        color: 'teal',
-        withCloseButton: false,
-        message: approval?.state === 'pending' ? t`Sent for a second operator's approval.` : t`Done.`,
-      });
+    announceOutcome(result);
     onDone?.(result);
   }
 
   return (
     <>
       <Button
-        size={main ? 'sm' : 'compact-sm'}
         variant={main ? 'filled' : 'default'}
-        onClick={open}
-        rightSection={hotkey && <Kbd size="xs">{hotkey}</Kbd>}
+        onClick={() => setStage('open')}
+        rightSection={hotkey && <Kbd aria-hidden>{hotkey}</Kbd>}
+        aria-haspopup="dialog"
+        aria-keyshortcuts={hotkey}
         data-testid={testId}
       >
         {form.label}
       </Button>
-      {opened ? (
-        <Modal opened onClose={close} title={form.label} closeButtonProps={{ 'aria-label': t`Close` }}>
-          <Stack>
-            {question ? <Text size="sm">{question}</Text> : null}
-            <Form {...form} onDone={finish} />
-          </Stack>
-        </Modal>
-      ) : null}
+      <Dialog
+        opened={stage !== 'closed'}
+        title={form.label}
+        wide={form.wide}
+        onClose={() => (typed.current ? setStage('leaving') : close())}
+      >
+        {stage === 'leaving' && (
+          <Warning
+            testId="unsaved"
+            tools={<Button onClick={close} data-testid="discard-typing">{t`Close without saving`}</Button>}
+          >{t`What you typed is not saved yet.`}</Warning>
+        )}
+        {row && !form.wide ? (
+          <div className="sunken">
+            <RowFacts {...row} />
+          </div>
+        ) : null}
+        {question ? <Text>{question}</Text> : null}
+        <Form
+          {...form}
+          onDone={finish}
+          onEdit={() => {
+            typed.current = true;
+          }}
+        />
+      </Dialog>
     </>
   );
-}
-
-export function FileButton({
-  label,
-  path,
-  query,
-  testId,
-}: {
-  label: string;
-  path: string;
-  query?: Record<string, string | undefined>;
-  testId: string;
-}): ReactNode {
-  const open = useMutation({
-    mutationFn: () => openFile(path, { query }),
-    onError: ({ message }) => notifications.show({ color: 'red', message }),
-  });
-  return (
-    <Button size="compact-sm" loading={open.isPending} onClick={() => open.mutate()} data-testid={testId}>
-      {label}
-    </Button>
-  );
-}
-
-export function useCommonFields(): Record<'reason' | 'metal' | 'grams' | 'amount' | 'date', FormField> {
-  const { t } = useLingui();
-  return {
-    reason: { label: t`Reason`, kind: 'long' },
-    metal: { label: t`Metal`, choices: { gold: t`Gold`, silver: t`Silver` } },
-    grams: { label: t`Grams`, kind: 'code' },
-    amount: { label: t`Amount (rials)`, kind: 'rial' },
-    date: { label: t`Date`, kind: 'day' },
-  };
 }

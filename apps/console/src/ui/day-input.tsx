@@ -1,4 +1,5 @@
 import { spellJalali } from '@goldsilver/domain/calendar';
+import { formatDigits } from '@goldsilver/domain/format';
 import { parseDate } from '@goldsilver/domain/typing';
 import { useLingui } from '@lingui/react/macro';
 import { ActionIcon, Popover, TextInput, type TextInputProps } from '@mantine/core';
@@ -18,7 +19,7 @@ export function DayInput({
   const { language } = useFormat();
   const [draft, setDraft] = useState<string>();
   const [picking, setPicking] = useState(false);
-  const text = draft ?? (value && language === 'fa' ? spellJalali(value) : (value ?? ''));
+  const text = draft ?? (value && language === 'fa' ? formatDigits(spellJalali(value), language) : (value ?? ''));
   const parsed = parseDate(text);
 
   function type(next: string): void {
@@ -28,15 +29,22 @@ export function DayInput({
   }
 
   const picker = (
-    <Popover opened={picking} onChange={setPicking} withinPortal={false} floatingStrategy="fixed">
+    <Popover opened={picking} onChange={setPicking} withinPortal={false} floatingStrategy="fixed" position="bottom-end">
       <Popover.Target>
-        <ActionIcon variant="subtle" color="gray" aria-label={t`Calendar`} onClick={() => setPicking(!picking)}>
+        <ActionIcon
+          variant="subtle"
+          color="gray"
+          aria-label={t`Calendar`}
+          onClick={() => setPicking(!picking)}
+          data-testid="calendar"
+        >
           <CalendarDays size={16} />
         </ActionIcon>
       </Popover.Target>
-      <Popover.Dropdown>
+      <Popover.Dropdown c="var(--mantine-color-text)">
         <Suspense>
           <Calendar
+            day={value}
             onPick={(day) => {
               setDraft(undefined);
               setPicking(false);
@@ -52,6 +60,8 @@ export function DayInput({
       {...props}
       value={text}
       onChange={({ target }) => type(target.value)}
+      onBlur={() => parsed.ok && setDraft(undefined)}
+      autoComplete="off"
       error={props.error ?? (text.length >= 8 && !parsed.ok && parsed.text[language])}
       rightSection={picker}
       rightSectionPointerEvents="all"

@@ -1,54 +1,78 @@
-import { isUnknownOutcome, Problem, type Schemas } from '@goldsilver/client';
+import { isUnknownOutcome, Problem } from '@goldsilver/client';
 import { parseRial } from '@goldsilver/domain/typing';
 import { useLingui } from '@lingui/react/macro';
-import { Button, Stack } from '@mantine/core';
+import { Button, SimpleGrid, Stack } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { queries } from '~/api/client';
 import { type FormField, FormInput } from './form-input';
-import { Warning } from './page';
+import { Warning } from './states';
 import { useFormat } from './use-format';
 
-export interface FormProps<Name extends string, Result> {
+export type FormFields = Record<string, FormField>;
+
+type Values<Fields> = {
+  -readonly [Name in keyof Fields]: Fields[Name] extends { choices: infer Choices } ? keyof Choices & string : string;
+};
+
+export interface FormProps<Fields extends FormFields, Result> {
   label: string;
-  fields?: Record<Name, FormField>;
+  /** The button's words, where they are not the label. */
+  submit?: string;
+  fields?: Fields;
+  /** In two columns. */
+  wide?: boolean;
   /** The request id stays the same while an outcome is unknown, so that trying again cannot do the work twice. */
-  send(values: Record<Name, string>, command: { requestId: string }): Promise<Result>;
+  send(values: Values<Fields>, command: { requestId: string }): Promise<Result>;
+  onEdit?(): void;
   onDone?(result: Result): void;
 }
 
+function figureIn({ kind }: FormField, value = ''): ReturnType<typeof parseRial> | undefined {
+  return value && (kind === 'rial' || kind === 'whole') ? parseRial(value) : undefined;
+}
+
 /** Nothing counts as done before the server agrees, and what was typed survives a refusal. */
-export function Form<Name extends string, Result>({ label, fields, send, onDone }: FormProps<Name, Result>): ReactNode {
+export function Form<const Fields extends FormFields, Result>({
+  label,
+  submit = label,
+  fields,
+  wide,
+  send,
+  onEdit,
+  onDone,
+}: FormProps<Fields, Result>): ReactNode {
   const { t } = useLingui();
   const { text } = useFormat();
   const entries = Object.entries<FormField>(fields ?? {});
   const requestId = useRef(uuid());
-  const figureIn = ({ kind }: FormField, value: string): ReturnType<typeof parseRial> | undefined =>
-    value && (kind === 'rial' || kind === 'whole') ? parseRial(value) : undefined;
+  const fieldAtFault = (error: Error | null): string | undefined =>
+    entries.find(([name]) => error instanceof Problem && error.figures.field === name)?.[0];
+
+  function faultIn(field: FormField, value: string): string | undefined {
+    const figure = figureIn(field, value);
+    if (figure && !figure.ok) return text(figure.text);
+    if (field.optional || String(value ?? '').trim()) return undefined;
+    return field.kind === 'day' ? t`Enter a date, or pick one from the calendar.` : t`Fill this in.`;
+  }
 
   const form = useForm<Record<string, string>>({
     initialValues: Object.fromEntries(
       entries.map(([name, { initial, choices }]) => [name, initial ?? Object.keys(choices ?? {})[0] ?? '']),
     ),
-    validate: Object.fromEntries(
-      entries.map(([name, field]) => [
-        name,
-        (value: string) => {
-          const figure = figureIn(field, value);
-          return figure && !figure.ok ? text(figure.text) : !value && !field.optional && t`Fill this in.`;
-        },
-      ]),
-    ),
+    validate: Object.fromEntries(entries.map(([name, field]) => [name, (value: string) => faultIn(field, value)])),
+    onValuesChange: onEdit,
   });
 
   const save = useMutation({
-    mutationFn(values: Record<string, string>) {
-      const read = entries
-        .map(([name, field]) => [name, figureIn(field, values[name] ?? '')] as const)
-        .flatMap(([name, figure]) => (figure?.ok ? [[name, String(figure.value)]] : []));
-      return send({ ...values, ...Object.fromEntries(read) }, { requestId: requestId.current });
+    mutationFn(typed: Record<string, string>) {
+      const values = entries.map(([name, field]) => {
+        const figure = figureIn(field, typed[name]);
+        return [name, figure?.ok ? String(figure.value) : typed[name]];
+      });
+      return send(Object.fromEntries(values), { requestId: requestId.current });
     },
     onSuccess(result) {
       requestId.current = uuid();
@@ -58,35 +82,28 @@ export function Form<Name extends string, Result>({ label, fields, send, onDone 
     },
     onError(error) {
       if (!isUnknownOutcome(error)) requestId.current = uuid();
-      if (error instanceof Problem && error.figures.field) form.setFieldError(String(error.figures.field), true);
+      const name = fieldAtFault(error);
+      if (name) form.setFieldError(name, error.message);
     },
   });
 
   return (
-    <form onSubmit={form.onSubmit((values) => save.mutate(values))}>
+    <form onSubmit={form.onSubmit((values) => (save.isPending ? undefined : save.mutate(values)))}>
       <Stack gap="sm">
-        {entries.map(([name, field]) => (
-          <FormInput key={name} name={name} field={field} form={form} />
-        ))}
-        <Warning>{save.error?.message}</Warning>
-        <Button
-          type="submit"
-          variant="filled"
-          loading={save.isPending}
-          data-autofocus={entries.length === 0 || undefined}
-          data-testid="submit"
-        >
-          {label}
+        {entries.length > 0 && (
+          <SimpleGrid cols={{ base: 1, sm: wide ? 2 : 1 }} spacing="sm">
+            {entries.map(([name, field]) => (
+              <FormInput key={name} name={name} field={field} form={form} />
+            ))}
+          </SimpleGrid>
+        )}
+        <Warning>{!fieldAtFault(save.error) && save.error?.message}</Warning>
+        <Button type="submit" size="sm" variant="filled" loading={save.isPending} data-autofocus data-testid="submit">
+          {submit}
         </Button>
       </Stack>
     </form>
   );
-}
-
-/** The approval in an answer, when the action needed or was one. */
-export function approvalIn(result: unknown): Schemas['Approval'] | undefined {
-  const answer = result as { approval?: Schemas['Approval']; proposedBy?: string };
-  return answer.proposedBy ? (result as Schemas['Approval']) : (answer.approval ?? undefined);
 }
 
 export function fileBody(file: unknown): FormData {

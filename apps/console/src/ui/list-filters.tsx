@@ -1,69 +1,69 @@
-import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
-import { NativeSelect, TextInput } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
-import { useNavigate, useSearch } from '@tanstack/react-router';
+import { Box, NativeSelect } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { type Column, isState, type ListAnswer } from './cell';
 import { DayInput } from './day-input';
+import { Pills } from './pills';
+import { SearchBox } from './search-box';
+import { useFilters } from './use-filters';
 import { useFormat } from './use-format';
 
-export type Filters = Record<string, string | undefined>;
-
-/** Filters live in the address, so that a view can be bookmarked or sent to a colleague. */
-export function useFilters(): [Filters, (change: Filters) => void] {
-  const navigate = useNavigate();
-  return [
-    useSearch({ strict: false }),
-    (change) => void navigate({ to: '.', replace: true, search: (before: Filters) => ({ ...before, ...change }) }),
-  ];
-}
-
-export function ListFilters({ list, search }: { list: Schemas['OperatorList']; search?: string }): ReactNode {
+function ChoiceFilter({ column }: { column: Column }): ReactNode {
   const { t } = useLingui();
   const { text } = useFormat();
   const [filters, setFilters] = useFilters();
-  const setSearch = useDebouncedCallback((q: string) => setFilters({ q: q.trim() }), 250);
+  const { key, label, choices = {} } = column;
+  const chosen = filters[key] ?? '';
+  const names = {
+    '': t`All`,
+    ...Object.fromEntries(Object.entries(choices).map(([choice, words]) => [choice, text(words)])),
+  };
+  return isState(column) ? (
+    <Box w="100%">
+      <Pills
+        label={text(label)}
+        choices={names}
+        value={chosen}
+        onChange={(state) => setFilters({ [key]: state })}
+        testId="state"
+      />
+    </Box>
+  ) : (
+    <NativeSelect
+      size="xs"
+      name={key}
+      label={text(label)}
+      value={chosen}
+      onChange={({ target }) => setFilters({ [key]: target.value })}
+      data={Object.entries(names).map(([value, name]) => ({ value, label: name }))}
+      data-testid={`filter-${key}`}
+    />
+  );
+}
+
+export function ListFilters({ list, search }: { list: ListAnswer; search?: string }): ReactNode {
+  const { t } = useLingui();
+  const [filters, setFilters] = useFilters();
+  const filtersFor = (columns: Column[]): ReactNode =>
+    columns.map((column) => <ChoiceFilter key={column.key} column={column} />);
+  const ends = list.dated ? Object.entries({ from: t`From`, to: t`To` }) : [];
   return (
     <>
-      {search ? (
-        <TextInput
+      {filtersFor(list.columns.filter(isState))}
+      {search ? <SearchBox label={search} /> : null}
+      {filtersFor(list.columns.filter((column) => column.choices && !isState(column)))}
+      {ends.map(([end, label]) => (
+        <DayInput
+          key={end}
           size="xs"
-          w={320}
-          label={search}
-          defaultValue={filters.q}
-          onChange={({ target }) => setSearch(target.value)}
-          data-testid="search"
+          w={130}
+          name={end}
+          label={label}
+          value={filters[end]}
+          onChange={(day) => setFilters({ [end]: day })}
+          data-testid={`filter-${end}`}
         />
-      ) : null}
-      {list.columns.map(({ key, label, choices }) =>
-        choices ? (
-          <NativeSelect
-            key={key}
-            size="xs"
-            name={key}
-            label={text(label)}
-            value={filters[key] ?? ''}
-            onChange={({ target }) => setFilters({ [key]: target.value })}
-            data={[
-              { value: '', label: t`All` },
-              ...Object.entries(choices).map(([value, words]) => ({ value, label: text(words) })),
-            ]}
-          />
-        ) : null,
-      )}
-      {list.dated
-        ? (['from', 'to'] as const).map((end) => (
-            <DayInput
-              key={end}
-              size="xs"
-              w={130}
-              name={end}
-              label={end === 'from' ? t`From` : t`To`}
-              value={filters[end]}
-              onChange={(day) => setFilters({ [end]: day })}
-            />
-          ))
-        : null}
+      ))}
     </>
   );
 }

@@ -13,16 +13,36 @@
 body {
   background: var(--ground);
   font-size: 14px;
-  font-variant-numeric: tabular-nums;
 }
 
-.sidebar a {
-  color: #c3c9d3;
-  border-radius: 8px;
-  padding-block: 3px;
+.lucide {
+  flex: none;
+  stroke-width: 1.75;
 }
-.sidebar a:hover,
-.sidebar a[data-status="active"] {
-  color: #fffdf9;
-  background: #2b3749;
+
+/* What is typed takes the direction of its own first letter. */
+textarea,
+input:not([dir]) {
+  unicode-bidi: plaintext;
+}
+
+.mantine-Skeleton-root::before {
+  background: none;
+}
+.mantine-Skeleton-root::after {
+  background: var(--line);
+}
+
+.rdp-root.rdp-root {
+  --rdp-accent-color: var(--mantine-color-anchor);
+  --rdp-day-height: 34px;
+  --rdp-day-width: 34px;
+  --rdp-day_button-height: 32px;
+  --rdp-day_button-width: 32px;
+}
+
+th.mantine-Table-th {
+  color: var(--mantine-color-dimmed);
+  font-size: 13px;
+  font-weight: 400;
 }

@@ -1,4 +1,4 @@
-import { Badge, Button, type CSSVariablesResolver, createTheme, Modal, Paper } from '@mantine/core';
+import { Button, type CSSVariablesResolver, createTheme, Kbd, Modal, Paper, Text } from '@mantine/core';
 
 export const theme = createTheme({
   fontFamily: 'Vazirmatn, system-ui, sans-serif',
@@ -8,6 +8,8 @@ export const theme = createTheme({
   black: '#16202E',
   white: '#FFFDF9',
   defaultRadius: 'md',
+  radius: { lg: '14px' },
+  fontSizes: { xs: '0.8125rem' },
   colors: {
     gold: [
       '#FBF4E0',
@@ -35,27 +37,45 @@ export const theme = createTheme({
     ],
   },
   components: {
-    Paper: Paper.extend({ defaultProps: { withBorder: true } }),
-    Badge: Badge.extend({ defaultProps: { variant: 'default', radius: 'sm', tt: 'none', size: 'lg' } }),
-    Button: Button.extend({ defaultProps: { variant: 'default' } }),
-    Modal: Modal.extend({ defaultProps: { centered: true, closeOnClickOutside: false } }),
+    Paper: Paper.extend({ defaultProps: { withBorder: true, radius: 'lg' } }),
+    Text: Text.extend({ defaultProps: { size: 'sm' } }),
+    Button: Button.extend({ defaultProps: { variant: 'default', size: 'xs', px: 10, flex: 'none' } }),
+    Kbd: Kbd.extend({ defaultProps: { size: 'xs' } }),
+    Modal: Modal.extend({ defaultProps: { radius: 'lg' }, styles: { title: { fontSize: 17, fontWeight: 700 } } }),
   },
 });
 
 export const colours: CSSVariablesResolver = () => ({
-  variables: { '--plate': '#16202E' },
+  variables: {
+    '--loss': 'var(--mantine-color-error)',
+    '--on-plate-muted': '#C3C9D3',
+    '--gold-wash': 'color-mix(in srgb, var(--mantine-color-gold-5) 16%, var(--mantine-color-body))',
+  },
   light: {
     '--ground': '#F6F2EA',
+    '--sunken': '#ECE6D9',
+    '--line': '#DDD5C4',
+    '--plate': '#16202E',
     '--gain': '#17694A',
+    '--gold-chart': '#A87C12',
+    '--silver-chart': '#4F5C6E',
     '--mantine-color-error': '#AE2E24',
     '--mantine-color-dimmed': '#565E6B',
     '--mantine-color-placeholder': '#565E6B',
     '--mantine-color-anchor': '#7D5A06',
+    '--mantine-color-gray-0': '#F6F2EA',
+    '--mantine-color-gray-1': '#F1ECE1',
     '--mantine-color-gray-3': '#DDD5C4',
+    '--mantine-color-gray-4': '#B5AC98',
   },
   dark: {
     '--ground': '#12151B',
+    '--sunken': '#262C37',
+    '--line': '#323A47',
+    '--plate': '#232C3B',
     '--gain': '#63CFA0',
+    '--gold-chart': '#EAC364',
+    '--silver-chart': '#C4CDD9',
     '--mantine-color-error': '#FF9388',
     '--mantine-color-placeholder': '#A9B0BC',
     '--mantine-color-anchor': '#EAC364',

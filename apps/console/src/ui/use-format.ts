@@ -1,9 +1,10 @@
-import { formatDateTime, formatDay, formatDecimal, type Language, type Text } from '@goldsilver/domain/format';
+import { tehranDay } from '@goldsilver/domain/calendar';
+import { formatDay, formatDecimal, formatTime, type Language, type Text } from '@goldsilver/domain/format';
 import { useSession } from '~/api/client';
 
 interface Format {
   language: Language;
-  /** Rials, grams or a count, grouped. The console always counts in rials. */
+  /** Rials, grams or a count, grouped. Trailing zeros go, since "1.000" is easily misread as a thousand. */
   figure(value: string | number | bigint): string;
   day(day: string): string;
   moment(instant: string): string;
@@ -14,9 +15,12 @@ export function useFormat(): Format {
   const language = useSession((session) => session.language);
   return {
     language,
-    figure: (value) => formatDecimal(String(value), language),
+    figure: (value) => formatDecimal(String(value).replace(/(\.\d*?)0+$/, '$1'), language),
     day: (day) => formatDay(day, language),
-    moment: (instant) => formatDateTime(new Date(instant), language),
+    moment(instant) {
+      const at = new Date(instant);
+      return `${formatDay(tehranDay(at), language)}${language === 'fa' ? '،' : ','} ${formatTime(at, language)}`;
+    },
     text: (words) => words[language],
   };
 }

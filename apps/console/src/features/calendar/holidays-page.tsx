@@ -19,7 +19,11 @@ export function HolidaysPage(): ReactNode {
     </>
   );
   return (
-    <Page title={t`Holidays`} tools={tools}>
+    <Page
+      title={t`Holidays`}
+      about={t`On these days and on Fridays, Paya has no cycle and the source market is shut.`}
+      tools={tools}
+    >
       <List
         url="/operator/holidays"
         actions={({ id }) => (

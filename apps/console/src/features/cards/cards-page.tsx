@@ -22,7 +22,7 @@ export function CardsPage(): ReactNode {
               <Action
                 testId="reject"
                 label={t`Reject`}
-                fields={{ reason }}
+                fields={{ reason: { ...reason, hint: t`The customer sees this.` } }}
                 send={(body) => api.post('/operator/cards/{id}/reject', { path: { id }, body })}
               />
             </>

@@ -17,7 +17,7 @@ function DeliveryActions({ item: { id, state, grams } }: { item: Item }): ReactN
       initial: grams,
       hint: t`The rest goes back to the customer.`,
     },
-    serials: { label: t`Serial numbers`, kind: 'code' },
+    serials: { label: t`Serial numbers`, kind: 'code', hint: t`Separated by commas.` },
     shipmentCode: { label: t`Parcel number`, kind: 'code' },
   } as const;
   return (
@@ -41,14 +41,16 @@ function DeliveryActions({ item: { id, state, grams } }: { item: Item }): ReactN
         <Action
           testId="hand-over"
           label={t`Hand over`}
-          fields={{ code: { label: t`Hand-over code`, kind: 'code' } }}
+          fields={{ code: { label: t`Hand-over code`, kind: 'code', hint: t`The customer reads it from their app.` } }}
           send={(values, command) => move({ state: 'delivered', ...values }, command)}
         />
       )}
       {(state === 'requested' || state === 'preparing') && (
         <Action
           testId="cancel"
-          label={t`Cancel the delivery`}
+          label={t`Cancel`}
+          submit={t`Cancel the delivery`}
+          question={t`The metal and the fee are released to the customer.`}
           send={(_values, command) => move({ state: 'cancelled' }, command)}
         />
       )}

@@ -20,11 +20,14 @@ export function DepositsPage(): ReactNode {
               <Action
                 testId="check"
                 label={t`Ask the gateway`}
+                question={t`If the gateway confirms the payment, the wallet is credited.`}
                 send={() => api.post('/operator/deposits/{id}/check', { path: { id } })}
               />
               <Action
                 testId="close"
                 label={t`Close`}
+                submit={t`Close the deposit`}
+                question={t`The deposit is marked as failed, and the wallet is not credited.`}
                 fields={{ money, reason }}
                 send={(values, command) =>
                   api.post('/operator/deposits/{id}/close', {

@@ -1,23 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { api, useGet } from '~/api/client';
-import { Action, Facts, List, Loaded, Page, Panel, useCommonFields, useFormat } from '~/ui';
+import { Action, List, Loaded, Page, Plate, useCommonFields, useFormat } from '~/ui';
 
 export function FacilitiesPage(): ReactNode {
   const { t } = useLingui();
   const [{ figure }, { reason }] = [useFormat(), useCommonFields()];
   return (
     <Page title={t`Facilities`}>
-      <Panel title={t`Exposure, in rials`} testId="exposure">
-        <Loaded query={useGet('/operator/facilities/exposure')}>
-          {({ owedRial, arrearsRial, capRial }) => (
-            <Facts
-              head={[t`Still owed`, t`In arrears`, t`Cap`]}
-              rows={[[owedRial, arrearsRial, capRial].map(figure)]}
-            />
-          )}
-        </Loaded>
-      </Panel>
+      <Loaded query={useGet('/operator/facilities/exposure')}>
+        {({ owedRial, arrearsRial, capRial }) => (
+          <Plate
+            figures={[
+              [t`Still owed`, figure(owedRial), t`rials`],
+              [t`In arrears`, figure(arrearsRial), t`rials`],
+              [t`Cap`, figure(capRial), t`rials`],
+            ]}
+          />
+        )}
+      </Loaded>
       <List
         url="/operator/facilities"
         actions={({ id, state, locked }) => (
@@ -34,7 +35,7 @@ export function FacilitiesPage(): ReactNode {
               <Action
                 testId="reject"
                 label={t`Reject`}
-                fields={{ reason }}
+                fields={{ reason: { ...reason, hint: t`The customer sees this.` } }}
                 send={(body, command) =>
                   api.post('/operator/facilities/{id}/reject', { ...command, path: { id }, body })
                 }

@@ -8,11 +8,11 @@ export function ChangePassword(): ReactNode {
   return (
     <Action
       testId="change-password"
-      label={t`Change my password`}
+      label={t`Change password`}
       question={t`You will be signed out everywhere else.`}
       fields={{
-        currentPassword: { label: t`Current password`, kind: 'password' },
-        password: { label: t`A new password`, kind: 'password' },
+        currentPassword: { label: t`Current password`, kind: 'password', autoComplete: 'current-password' },
+        password: { label: t`A new password`, kind: 'password', autoComplete: 'new-password' },
       }}
       send={(body) => api.put('/operator/me/password', { body })}
     />

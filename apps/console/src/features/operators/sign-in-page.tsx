@@ -1,45 +1,48 @@
 import { useLingui } from '@lingui/react/macro';
-import { Button, Center, Code, Group, Paper, Stack, Text, Title } from '@mantine/core';
-import { QRCodeSVG } from 'qrcode.react';
+import { Anchor, Button, Group, Paper, Stack, Title } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { api, useGet, useSession } from '~/api/client';
+import { Brand } from '~/shell/brand';
 import { DisplayTools } from '~/shell/display-tools';
 import { Form } from '~/ui';
+import { FirstSignIn } from './first-sign-in';
 
-const signedIn = (session: { token: string }): void => void useSession.setState(session);
-
-function FirstSignIn(): ReactNode {
+function SignIn(): ReactNode {
   const { t } = useLingui();
-  const [invitation, setInvitation] = useState<{ username: string; setupCode: string; secret: string; uri: string }>();
-  if (!invitation) {
-    return (
-      <Form
-        label={t`Continue`}
-        fields={{ username: { label: t`Username`, kind: 'code' }, setupCode: { label: t`Set-up code`, kind: 'code' } }}
-        send={async (body) => ({ ...body, ...(await api.post('/operator/auth/invitation', { body })) })}
-        onDone={setInvitation}
-      />
-    );
-  }
+  const [sample, setSample] = useState<{ username: string; password: string; code: string }>();
+  const inSandbox = useGet('/config').data?.mode === 'sandbox';
   return (
     <>
-      <Text size="sm">{t`Scan this with an authenticator app, or type the key into it.`}</Text>
-      <Center>
-        <QRCodeSVG value={invitation.uri} marginSize={2} size={168} title={t`Authenticator key`} />
-      </Center>
-      <Code dir="ltr" ta="center" data-testid="totp-secret">
-        {invitation.secret}
-      </Code>
       <Form
-        key="set-up"
-        label={t`Save`}
+        key={JSON.stringify(sample)}
+        label={t`Sign in`}
         fields={{
-          password: { label: t`A new password`, kind: 'password' },
-          code: { label: t`Authenticator code`, kind: 'code' },
+          username: { label: t`Username`, kind: 'code', autoComplete: 'username', initial: sample?.username },
+          password: {
+            label: t`Password`,
+            kind: 'password',
+            autoComplete: 'current-password',
+            initial: sample?.password,
+          },
+          code: { label: t`Authenticator code`, kind: 'code', autoComplete: 'one-time-code', initial: sample?.code },
         }}
-        send={(values) => api.post('/operator/auth/set-up', { body: { ...invitation, ...values } })}
-        onDone={signedIn}
+        send={(body) => api.post('/operator/auth/sign-in', { body })}
+        onDone={(session) => useSession.setState(session)}
       />
+      {inSandbox && (
+        <Group gap="xs" justify="center">
+          {(['admin1', 'admin2'] as const).map((username) => (
+            <Button
+              key={username}
+              className="pill"
+              onClick={() =>
+                api.post('/sandbox/operators/{username}/credentials', { path: { username } }).then(setSample)
+              }
+              data-testid={`sample-${username}`}
+            >{t`Fill in ${username}`}</Button>
+          ))}
+        </Group>
+      )}
     </>
   );
 }
@@ -47,49 +50,24 @@ function FirstSignIn(): ReactNode {
 export function SignInPage(): ReactNode {
   const { t } = useLingui();
   const [first, setFirst] = useState(false);
-  const [sample, setSample] = useState<{ username: string; password: string; code: string }>();
-  const samples = useGet('/config').data?.mode === 'sandbox' ? (['admin1', 'admin2'] as const) : [];
-  const fields = {
-    username: { label: t`Username`, kind: 'code', initial: sample?.username },
-    password: { label: t`Password`, kind: 'password', initial: sample?.password },
-    code: { label: t`Authenticator code`, kind: 'code', initial: sample?.code },
-  } as const;
   return (
-    <Center component="main" mih="100vh" bg="var(--plate)" p="md">
-      <Paper p="xl" w={400}>
+    <Stack component="main" mih="100vh" bg="var(--plate)" p="md" align="center" justify="center">
+      <title>{t`Operator console`}</title>
+      <Brand />
+      <Paper p="lg" w={400} maw="100%">
         <Stack>
-          <Group gap="xs" justify="end">
+          <Title order={1} size="h3">
+            {first ? t`First sign-in` : t`Operator console`}
+          </Title>
+          {first ? <FirstSignIn /> : <SignIn />}
+          <Group gap="xs">
+            <Anchor component="button" size="sm" me="auto" onClick={() => setFirst(!first)} data-testid="first-sign-in">
+              {first ? t`Back` : t`First sign-in`}
+            </Anchor>
             <DisplayTools />
           </Group>
-          <Title order={1} size="h3">{t`Operator console`}</Title>
-          {first ? (
-            <FirstSignIn />
-          ) : (
-            <Form
-              key={JSON.stringify(sample)}
-              label={t`Enter`}
-              fields={fields}
-              send={(body) => api.post('/operator/auth/sign-in', { body })}
-              onDone={signedIn}
-            />
-          )}
-          <Group gap="xs" grow>
-            {samples.map((username) => (
-              <Button
-                key={username}
-                size="xs"
-                onClick={() =>
-                  api.post('/sandbox/operators/{username}/credentials', { path: { username } }).then(setSample)
-                }
-                data-testid={`sample-${username}`}
-              >{t`Fill in ${username}`}</Button>
-            ))}
-          </Group>
-          <Button size="xs" onClick={() => setFirst(!first)} data-testid="first-sign-in">
-            {first ? t`Back` : t`First sign-in`}
-          </Button>
         </Stack>
       </Paper>
-    </Center>
+    </Stack>
   );
 }

@@ -2,36 +2,56 @@ import { useLingui } from '@lingui/react/macro';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { POLL_MS, useGet } from '~/api/client';
-import { Facts, Loaded, Panel, useFormat } from '~/ui';
+import { Figures, Loaded, Mark, Panel, useFormat, useMetalNames, Warning } from '~/ui';
 
 export function FeedHealth(): ReactNode {
   const { t } = useLingui();
-  const { figure, moment } = useFormat();
+  const [{ figure, moment }, metalNames] = [useFormat(), useMetalNames()];
   const prices = useGet('/prices', { refetchInterval: POLL_MS }).data?.items;
+  const sources: Record<string, string> = {
+    console: t`Typed in the console`,
+    push: t`Sent by our own system`,
+    brsapi: 'BrsApi',
+    navasan: t`Navasan`,
+  };
   return (
     <Panel title={t`Price feeds`} testId="feeds">
       <Loaded query={useGet('/operator/prices', { refetchInterval: POLL_MS })}>
         {({ feeds }) => (
-          <Facts
-            head={[t`Metal`, t`Source`, t`Buy`, t`Sell`, t`Time`, t`State`]}
-            rows={feeds.map(({ metal, source, problem }) => {
-              const price = prices?.find((item) => item.metal === metal);
-              const fault = (source !== 'console' && problem) || (price?.stale !== false && t`Stale`);
-              const state = (
-                <Text key="state" size="sm" c={fault ? 'var(--mantine-color-error)' : 'var(--gain)'}>
-                  {fault || (price?.marketClosed ? t`Our own quote` : t`Live`)}
-                </Text>
-              );
-              return [
-                metal === 'gold' ? t`Gold` : t`Silver`,
-                source,
-                price && figure(price.buy),
-                price && figure(price.sell),
-                price && moment(price.at),
-                state,
-              ];
-            })}
-          />
+          <>
+            <Figures
+              head={[t`Metal`, t`Source`, t`Customer buys at`, t`Customer sells at`, t`Last price`, t`State`]}
+              rows={feeds.map(({ metal, source }) => {
+                const price = prices?.find((item) => item.metal === metal);
+                const fresh = price?.marketClosed ? t`Our own quote` : t`Live`;
+                return [
+                  metalNames[metal],
+                  sources[source],
+                  price && figure(price.buy),
+                  price && figure(price.sell),
+                  price && moment(price.at),
+                  prices && (
+                    <Mark key="state" tone={price?.stale === false ? 'good' : 'bad'}>
+                      {price?.stale === false ? fresh : t`Stale`}
+                    </Mark>
+                  ),
+                ];
+              })}
+            />
+            {feeds
+              .filter(({ source, problem }) => problem && source !== 'console')
+              .map(({ metal, problem }) => {
+                const name = metalNames[metal];
+                return (
+                  <Warning key={metal} testId="feed-problem">
+                    {t`${name}: the feed gave no new price.`}
+                    <Text size="xs" c="dimmed" lang="en">
+                      <bdi>{problem}</bdi>
+                    </Text>
+                  </Warning>
+                );
+              })}
+          </>
         )}
       </Loaded>
     </Panel>

@@ -1,4 +1,3 @@
-import type { Metal } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { api } from '~/api/client';
@@ -13,10 +12,10 @@ export function TransfersPage(): ReactNode {
       main
       testId="incoming"
       label={t`Record a transfer in`}
+      submit={t`Send for approval`}
+      question={t`This takes effect once a second operator approves it.`}
       fields={{ phone: { label: t`Mobile number`, kind: 'code' }, metal, grams, externalRef }}
-      send={(values, command) =>
-        api.post('/operator/transfers', { ...command, body: { ...values, metal: values.metal as Metal } })
-      }
+      send={(body, command) => api.post('/operator/transfers', { ...command, body })}
     />
   );
   return (
@@ -28,13 +27,15 @@ export function TransfersPage(): ReactNode {
             <>
               <Action
                 testId="done"
-                label={t`Carried out`}
+                label={t`Mark done`}
                 fields={{ externalRef }}
                 send={(body, command) => api.post('/operator/transfers/{id}/done', { ...command, path: { id }, body })}
               />
               <Action
                 testId="refuse"
-                label={t`Refused`}
+                label={t`Mark refused`}
+                submit={t`Send for approval`}
+                question={t`Only when the service has refused it. Silence is not a refusal.`}
                 fields={{ reason }}
                 send={(body, command) =>
                   api.post('/operator/transfers/{id}/refuse', { ...command, path: { id }, body })

@@ -1,29 +1,12 @@
-import type { Answer } from '@goldsilver/client';
-import type { Metal } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { api, useGet } from '~/api/client';
-import { Action, Facts, ImportButton, List, Loaded, Page, Panel, useCommonFields, useFormat } from '~/ui';
-
-export function MetalCover({ items }: Answer<'get', '/operator/vault'>): ReactNode {
-  const { t } = useLingui();
-  const { figure } = useFormat();
-  return (
-    <Panel title={t`Metal cover, in grams`} testId="metal-cover">
-      <Facts
-        head={[t`Metal`, t`Held in the vault`, t`Owed to customers`, t`Free to sell`]}
-        rows={items.map(({ metal, heldGrams, owedGrams, freeGrams }) => [
-          metal === 'gold' ? t`Gold` : t`Silver`,
-          ...[heldGrams, owedGrams, freeGrams].map(figure),
-        ])}
-      />
-    </Panel>
-  );
-}
+import { Action, ImportButton, List, Loaded, Page, useCommonFields } from '~/ui';
+import { MetalCover } from './metal-cover';
 
 export function VaultPage(): ReactNode {
   const { t } = useLingui();
-  const { metal, grams, amount } = useCommonFields();
+  const { metal, grams, purity, amount } = useCommonFields();
   const tools = (
     <>
       <ImportButton
@@ -33,14 +16,17 @@ export function VaultPage(): ReactNode {
       />
       <Action
         main
+        wide
+        question={t`This takes effect once a second operator approves it.`}
+        submit={t`Send for approval`}
         testId="move"
         label={t`Record metal in or out`}
         fields={{
-          direction: { label: t`Direction`, choices: { in: t`In`, out: t`Out` } },
+          direction: { label: t`Type`, choices: { in: t`Into the vault`, out: t`Out of the vault` } },
           metal,
           weightGrams: grams,
-          purity: { label: t`Purity`, kind: 'whole' },
-          serial: { label: t`Serial numbers`, kind: 'code', optional: true },
+          purity,
+          serial: { label: t`Serial number`, kind: 'code', optional: true },
           receipt: { label: t`Receipt` },
           costRial: { ...amount, label: t`Cost (rials)` },
         }}
@@ -49,8 +35,6 @@ export function VaultPage(): ReactNode {
             ...command,
             body: {
               ...values,
-              metal: values.metal as Metal,
-              direction: values.direction as 'in' | 'out',
               purity: Number(values.purity),
               serial: values.serial || undefined,
             },
