@@ -1,4 +1,5 @@
-import { act, expect, see, tap, test } from './support/fixtures.ts';
+import { TOTP } from 'otpauth';
+import { act, expect, see, tap, test, type } from './support/fixtures.ts';
 
 test('an operator changes their password, and is signed out after half an hour away', async ({ openConsole, say }) => {
   const desk = await openConsole('/', null);
@@ -24,4 +25,22 @@ test("support signs out a customer's stolen phone", async ({ server, openConsole
   const desk = await openConsole(`/customers/${trader.id}`, 'support');
   await act(desk, 'sign-out-devices', { reason: 'Stolen' });
   expect((await trader.send('GET', '/me')).status).toBe(401);
+});
+
+test('an invited operator signs in for the first time, and sees only their own pages', async ({
+  server,
+  openConsole,
+}) => {
+  const desk = await openConsole('/operators');
+  await act(desk, 'invite', { name: 'Sample clerk', username: 'clerk', role: 'support' });
+  const setupCode = await see(desk, 'setup-code').innerText();
+  await server.approve((await (await server.operator()).get('/operator/approvals?state=pending')).items[0]);
+  await tap(desk, 'sign-out', 'first-sign-in');
+  await type(desk, { 'field-username': 'clerk', 'field-setupCode': setupCode });
+  await tap(desk, 'submit');
+  const code = new TOTP({ secret: await see(desk, 'totp-secret').innerText() }).generate();
+  await type(desk, { 'field-password': 'pomegranate umbrella hill clock', 'field-code': code });
+  await tap(desk, 'submit', 'home');
+  await expect(see(desk, 'queue-chat')).toBeVisible();
+  await expect(desk.getByRole('navigation').getByRole('link')).toHaveCount(5);
 });

@@ -73,6 +73,7 @@ export async function prepareConsoleTour(server: Sandbox): Promise<Stop[]> {
 
 /** An import's dialog is taken on to its preview. */
 export async function openDialog(page: Page, testId: string): Promise<void> {
+  if (testId === 'change-password' && (await see(page, 'menu').isVisible())) await tap(page, 'menu');
   await tap(page, testId);
   await page.getByRole('dialog').waitFor();
   if (testId === 'import') {

@@ -34,7 +34,7 @@ function Desk(): ReactNode {
           <DisplayTools />
         </Group>
       </AppShell.Header>
-      <Sidebar onPick={close} />
+      <Sidebar opened={opened} onPick={close} />
       <AppShell.Main>{me && roles && !hasRole(...roles) ? <NoSuchPage /> : <Outlet />}</AppShell.Main>
     </AppShell>
   );

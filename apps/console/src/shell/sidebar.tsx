@@ -40,7 +40,8 @@ function PageLink({ page, onPick }: { page: PageEntry; onPick(): void }): ReactN
   );
 }
 
-export function Sidebar({ onPick }: { onPick(): void }): ReactNode {
+/** On a narrow window it shows only while `opened`. */
+export function Sidebar({ opened, onPick }: { opened: boolean; onPick(): void }): ReactNode {
   const { t } = useLingui();
   const [hasRole, roleNames, me] = [useHasRole(), useRoleNames(), useGet('/operator/me').data];
   // The one poll behind every count and alert in the console.
@@ -49,7 +50,13 @@ export function Sidebar({ onPick }: { onPick(): void }): ReactNode {
     .map(({ label, pages }) => ({ label, pages: pages.filter(({ roles }) => !roles || hasRole(...roles)) }))
     .filter(({ pages }) => pages.length > 0);
   return (
-    <AppShell.Navbar className="sidebar" bg="var(--plate)" p={8} withBorder={false}>
+    <AppShell.Navbar
+      className="sidebar"
+      visibleFrom={opened ? undefined : 'sm'}
+      bg="var(--plate)"
+      p={8}
+      withBorder={false}
+    >
       <Box px={8} h={36}>
         <Brand />
       </Box>

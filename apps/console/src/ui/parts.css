@@ -110,6 +110,9 @@ td .figure {
   & tr > :first-child {
     padding-inline-start: 16px;
   }
+  & tr > :last-child {
+    padding-inline-end: 12px;
+  }
   & .actions {
     width: 0;
     background: inherit;

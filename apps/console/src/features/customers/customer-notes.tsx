@@ -1,6 +1,6 @@
 import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
-import { ScrollArea, Text } from '@mantine/core';
+import { Box, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api } from '~/api/client';
 import { Action, Panel, useFormat } from '~/ui';
@@ -18,7 +18,7 @@ export function CustomerNotes({ customer: { id, notes } }: { customer: Schemas['
   );
   return (
     <Panel title={t`Notes`} testId="notes" tools={add}>
-      <ScrollArea.Autosize mah={210} type="auto" viewportProps={{ tabIndex: 0 }}>
+      <Box mah={210} py={4} tabIndex={0} style={{ overflowY: 'auto' }}>
         {notes.length === 0 && <Text c="dimmed">{t`No notes yet. Only operators see them.`}</Text>}
         {notes.map((note) => (
           <div key={note.id} className="ruled">
@@ -30,7 +30,7 @@ export function CustomerNotes({ customer: { id, notes } }: { customer: Schemas['
             </div>
           </div>
         ))}
-      </ScrollArea.Autosize>
+      </Box>
     </Panel>
   );
 }

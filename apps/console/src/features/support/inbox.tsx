@@ -34,8 +34,8 @@ function Conversations(): ReactNode {
                   <Text truncate fw={item.unread === '0' ? 400 : 700}>
                     <bdi>{item.fullName}</bdi>
                   </Text>
-                  <Text size="xs" c="dimmed" lineClamp={1}>
-                    <bdi>{item.text}</bdi>
+                  <Text size="xs" c="dimmed" truncate dir="auto" w="fit-content" maw="100%">
+                    {item.text}
                   </Text>
                 </Box>
                 {item.state === 'waiting' && <Mark tone="waiting">{t`Waiting`}</Mark>}

@@ -50,6 +50,9 @@ test('a money setting is validated, waits for approval, and keeps its history', 
   const admin = await server.operator();
   const url = '/operator/settings/trading.commissionPercent';
   expect((await admin.send('PUT', url, { value: '50' })).body.detail).toBe('The most is 10%.');
+  expect((await admin.send('PUT', '/operator/settings/prices.staleAfterSeconds', { value: 5 })).body.detail).toBe(
+    'Enter a whole number from 10 to 3,600.',
+  );
   const { approval } = await admin.put(url, { value: '۰٫۷' });
   expect((await server.visitor.get('/trading/rules')).commissionPpm).toBe(5_000);
   expect(approval.summary).toEqual({

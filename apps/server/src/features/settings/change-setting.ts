@@ -1,9 +1,9 @@
-import type { Text } from '@goldsilver/domain/format';
+import { formatNumber, type Text } from '@goldsilver/domain/format';
 import { z } from 'zod';
 import { wire } from '../../platform/api/fields.ts';
 import { parseOrRefuse } from '../../platform/api/validate.ts';
 import { audited } from '../../platform/audited.ts';
-import { notFound, refuse } from '../../platform/refusal.ts';
+import { invalidRequest, notFound, refuse } from '../../platform/refusal.ts';
 import type { Setting } from '../../platform/settings.ts';
 import { defineApproval, type Services } from '../feature.ts';
 import { spellSetting } from './spell-setting.ts';
@@ -23,10 +23,20 @@ export function typedValue({ settings }: Services, setting: Setting): z.infer<ty
   return settingValue.parse(settings.stored(setting) ?? setting.initial);
 }
 
+function rangeOf({ minValue, maxValue }: z.ZodNumber): Text {
+  const [least, most] = [minValue ?? 0, maxValue ?? 0];
+  return {
+    en: `Enter a whole number from ${formatNumber(least, 'en')} to ${formatNumber(most, 'en')}.`,
+    fa: `عددی صحیح از ${formatNumber(least, 'fa')} تا ${formatNumber(most, 'fa')} وارد کنید.`,
+  };
+}
+
 /** The setting, once it is clear that it can take this value now. */
 export async function checkedSetting(services: Services, key: string, value: unknown): Promise<Setting> {
   const setting = findSetting(services, key);
   if (!setting) throw notFound();
+  if (setting.schema instanceof z.ZodNumber && !setting.schema.safeParse(value).success)
+    throw invalidRequest('value', rangeOf(setting.schema));
   parseOrRefuse(z.object({ value: setting.schema }), { value });
   const reason = value === typedValue(services, setting) ? undefined : await setting.fixed?.(services.db);
   if (reason) throw refuse(422, 'setting_fixed', reason);

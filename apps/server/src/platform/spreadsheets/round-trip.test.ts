@@ -28,6 +28,12 @@ test.each(looks)('an exported catalogue imports again, with its leading zeros (%
   expect([rows[0], problems]).toEqual([{ ...product, ...figures, active: 'shown' }, []]);
 });
 
+test.each(['fa', 'en'])('exported holidays import again (%s)', async (language) => {
+  const [{ day, title }] = (await (await server.operator()).get('/operator/holidays')).items;
+  const { rows, problems } = await reimport('/operator/holidays?format=csv', 'holidays', language);
+  expect([rows[0], problems]).toEqual([{ date: day, title }, []]);
+});
+
 test('a serial number that Excel has rounded is a problem, not a serial number', async () => {
   const file = Buffer.from('metal,weight,purity,serial,receipt,cost\ngold,100,995,1.23457E+11,R-1,5');
   expect(await (await server.operator()).post('/operator/vault/import?dryRun=true', form({ file }))).toMatchObject({
