@@ -36,5 +36,6 @@ test.each(['format-1'])('the stored database of %s opens whole', async (format) 
   expect((await operator.send('GET', `/operator/kyc/${review.id}/photos/selfie`)).headers.get('content-type')).toBe(
     'image/jpeg',
   );
-  expect(await operator.get('/operator/books/check')).toEqual({ ok: true, problems: [] });
+  for (const audit of ['check', 'seals'])
+    expect(await operator.get(`/operator/books/${audit}`)).toEqual({ ok: true, problems: [] });
 });

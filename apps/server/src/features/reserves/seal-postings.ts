@@ -13,17 +13,17 @@ export const NOTHING_SEALED: Sealed = { seal: '', sealedUntil: new Date(0).toISO
 /** The next link of the chain: the last seal, then every posting since it, one line each. */
 export async function sealPostings(db: Db, previous: Sealed, until: Date): Promise<string> {
   const digest = createHash('sha256').update(previous.seal);
-  let after = { entry_id: firstIdAt(new Date(previous.sealedUntil)), line: -1 };
+  let after = [firstIdAt(new Date(previous.sealedUntil)), '-1'];
   for (;;) {
-    const { rows } = await sql<typeof after & { text: string }>`
-      select string_agg(concat_ws(' ', entry_id, line, (extract(epoch from at) * 1000)::int8, kind, account, coalesce(user_id::text, '-'), asset, amount) || e'\n', '' order by entry_id, line) as text,
-        (array_agg(entry_id order by entry_id desc, line desc))[1] as entry_id, (array_agg(line order by entry_id desc, line desc))[1] as line
-      from (select * from postings where (entry_id, line) > (${after.entry_id}, ${after.line}) and entry_id < ${firstIdAt(until)} order by entry_id, line limit ${PAGE_ROWS}) page
-      having count(*) > 0`.execute(db);
-    const [page] = rows;
-    if (!page) return digest.digest('hex');
-    digest.update(page.text);
-    after = page;
+    const { rows } = await sql<{ text: string | null }>`
+      select string_agg(concat_ws(' ', entry_id, line, (extract(epoch from at) * 1000)::int8, kind, account, coalesce(user_id::text, '-'), asset, amount), e'\n' order by entry_id, line) as text
+      from (select * from postings where (entry_id, line) > (${sql.join(after)}) and entry_id < ${firstIdAt(until)} order by entry_id, line limit ${PAGE_ROWS}) page`.execute(
+      db,
+    );
+    const text = rows[0]?.text;
+    if (!text) return digest.digest('hex');
+    digest.update(`${text}\n`);
+    after = text.slice(text.lastIndexOf('\n') + 1).split(' ', 2);
   }
 }
 
