@@ -66,7 +66,11 @@ const steps = {
     ],
     output: 'apps/mobile/dist/service-worker.js',
     async build() {
-      await run('expo export -p web', { cwd: 'apps/mobile', env: { CI: '1', WEB_BASE: '/app' }, quiet });
+      await run('expo export -p web', {
+        cwd: 'apps/mobile',
+        env: { CI: '1', WEB_BASE: '/app', EXPO_PUBLIC_API_URL: '' },
+        quiet,
+      });
       await (await import('./finish-web-build.ts')).finishApp(path.join(root, 'apps/mobile/dist'));
     },
   },

@@ -23,27 +23,30 @@ function copyFonts(folder: string): void {
 }
 
 /** The service worker keeps the whole build, so that the app starts with no network. It never touches the API. */
+export async function writeServiceWorker(folder: string): Promise<void> {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{js,html,css,woff2,webmanifest}', '*.png'],
+    swDest: path.join(folder, 'service-worker.js'),
+    navigateFallback: '/app/index.html',
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+}
+
 export async function finishApp(folder: string): Promise<void> {
-  const [{ generateSW }, { build }] = await Promise.all([import('workbox-build'), import('esbuild')]);
+  const { build } = await import('esbuild');
   await build({
     entryPoints: [path.join(folder, '../src/first-prices.ts')],
     outdir: folder,
     bundle: true,
     minify: true,
   });
-  copyFonts(folder);
-  await generateSW({
-    globDirectory: folder,
-    globPatterns: ['**/*.{js,html,css,woff2,webmanifest}', '*.png'],
-    swDest: path.join(folder, 'service-worker.js'),
-    navigateFallback: '/app/index.html',
-    dontCacheBustURLsMatching: /_expo\//,
-    maximumFileSizeToCacheInBytes: 8_000_000,
-    inlineWorkboxRuntime: true,
-    clientsClaim: true,
-    skipWaiting: true,
-    sourcemap: false,
-  });
+  await writeServiceWorker(folder);
   compress(folder);
 }
 

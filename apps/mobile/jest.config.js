@@ -14,6 +14,7 @@ module.exports = {
       transform,
       transformIgnorePatterns: [ignored, ...alsoIgnored],
     } = require(`jest-expo/${os}/jest-preset`);
+    const [babel, options] = transform['\\.[jt]sx?$'];
     return {
       preset: `jest-expo/${os}`,
       displayName: os,
@@ -25,7 +26,11 @@ module.exports = {
       setupFiles: ['<rootDir>/test/native-modules.js'],
       globalSetup: '<rootDir>/test/start-sandbox.js',
       globalTeardown: '<rootDir>/test/stop-sandbox.js',
-      transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+      transform: {
+        '\\.mjs$': [babel, options],
+        // Jest has no import(), by which the chart is loaded.
+        'src/features/.+\\.tsx?$': [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+      },
       transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${LIBRARIES_TO_COMPILE}|`), ...alsoIgnored],
     };
   }),

@@ -1,25 +1,22 @@
-// A few kilobytes that show today's prices while the app's own script is on its way. React then replaces them.
-import type { Schemas } from '@goldsilver/client';
-import { formatMoney } from '@goldsilver/domain/format';
+// Runs while the app's own script is on its way. A page from the server holds current prices, in Persian and rials.
+// A page from the service worker holds none, and this fetches them.
 import type { Preferences } from './state/preferences';
 
-const labels = {
-  gold: { fa: 'خرید هر گرم طلا', en: 'Buy a gram of gold' },
-  silver: { fa: 'خرید هر گرم نقره', en: 'Buy a gram of silver' },
-};
+async function dressPage(): Promise<void> {
+  const {
+    language = 'fa',
+    unit = 'rial',
+    theme = 'system',
+  }: Partial<Preferences> = JSON.parse(localStorage.preferences ?? '{}').state ?? {};
+  const page = Object.assign(document.documentElement, { lang: language, dir: language === 'fa' ? 'rtl' : 'ltr' });
+  page.dataset.theme = theme;
 
-async function showPrices(): Promise<void> {
-  const { language = 'fa', unit = 'rial' }: Partial<Preferences> =
-    JSON.parse(localStorage.preferences ?? '{}').state ?? {};
-  const { items }: Schemas['Prices'] = await (await fetch('/prices')).json();
-  const place = document.getElementById('first-prices');
-  if (!place) return;
-  place.dir = language === 'fa' ? 'rtl' : 'ltr';
-  place.textContent = items
-    .filter(({ stale }) => !stale)
-    .map(({ metal, buy }) => `${labels[metal][language]}\n${formatMoney(BigInt(buy), language, unit)}`)
-    .join('\n\n');
+  const isAsSent = !navigator.serviceWorker?.controller && language === 'fa' && unit === 'rial';
+  if (isAsSent || location.pathname !== '/app/') return;
+  const response = await fetch(`/app/first-prices?${new URLSearchParams({ language, unit })}`);
+  const [prices, place] = [await response.text(), document.getElementById('first-prices')];
+  if (response.ok && place) place.innerHTML = prices;
 }
 
 // Offline there is nothing to show, and the app says so when it starts.
-showPrices().catch(() => undefined);
+dressPage().catch(() => undefined);

@@ -10,6 +10,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-image-crop-picker', () => ({ openCamera: jest.fn(), openPicker: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-screen-capture', () => {
+  const shield = { blur: 0, secureFlag: false };
+  const set = (change) => Object.assign(shield, change);
+  return {
+    shield,
+    enableAppSwitcherProtectionAsync: async (blur) => set({ blur }),
+    disableAppSwitcherProtectionAsync: async () => set({ blur: 0 }),
+    preventScreenCaptureAsync: async () => set({ secureFlag: true }),
+    allowScreenCaptureAsync: async () => set({ secureFlag: false }),
+  };
+});
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-local-authentication', () => ({

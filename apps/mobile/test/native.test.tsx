@@ -1,13 +1,15 @@
 import path from 'node:path';
+import { formatDay } from '@goldsilver/domain/format';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { shield } from 'expo-screen-capture';
 import { fingerAccepted, keychain } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
-import { queries } from '~/api/client';
+import { forgetSession, queries } from '~/api/client';
 import { useSession } from '~/state/session';
 import { call, confirm, open, reads, sandbox, see, tap, type, until } from './drive';
 
@@ -29,7 +31,6 @@ beforeEach(async () => {
 });
 
 afterAll(async () => {
-  jest.restoreAllMocks();
   await cleanup();
   queries.clear();
 });
@@ -116,34 +117,77 @@ describe("the phone's own parts", () => {
     await reads('receipt-commission', '45,000');
     expect((await call('GET', '/orders', customer)).items).toHaveLength(1);
   });
+
+  test("the gateway's link opens its deposit when the app was closed meanwhile", async () => {
+    const customer = await trader();
+    const body = { cardId: customer.cardId, amountRial: '700000', returnTo: 'app' };
+    const { id } = await call('POST', '/deposits', { ...customer, body });
+    await open(`goldsilver://deposits/${id}`, customer);
+    await reads('deposit-amount', '700,000');
+  });
+
+  test('the app switcher shows nothing of a signed-in account', async () => {
+    await open('/', await trader());
+    await until(() =>
+      expect(shield).toEqual(Platform.OS === 'ios' ? { blur: 1, secureFlag: false } : { blur: 0, secureFlag: true }),
+    );
+    await act(forgetSession);
+    await until(() => expect(shield).toEqual({ blur: 0, secureFlag: false }));
+  });
+
+  test('a build that is too old shows only the prompt to update', async () => {
+    const admin = await sandbox('operators', { role: 'admin' });
+    const needBuild = (value) =>
+      call('PUT', '/operator/settings/dealer.minimumAppVersion', { ...admin, body: { value } });
+    await needBuild(1_000_000);
+    try {
+      await open('/');
+      await reads('too-old', 'update');
+      expect(screen.queryByTestId('tab-trade')).toBeNull();
+    } finally {
+      await needBuild(1);
+    }
+    await act(() => queries.invalidateQueries());
+    await see('tab-trade');
+  });
 });
 
 describe('acceptance checks', () => {
-  test('1. a visitor sees prices', async () => {
+  test('1. a visitor sees prices and charts, with no sign-in', async () => {
     await open('/');
     await reads('buy-price-gold', '9,000,000');
+    await see('spark-silver');
+    await tap('open-chart-gold', 'range-1Y');
+    await see('chart');
+    await reads('chart-price', '8,950,000');
+    await until(() =>
+      expect(screen.getByTestId('chart').queryAll(({ props }) => props.d?.length > 1_000)).not.toEqual([]),
+    );
+    expect(screen.queryByTestId('phone')).toBeNull();
   });
 
   test('2. trading is locked while verification is pending', async () => {
-    await open('/trade', await trader({ kyc: 'pending', rial: '10000000' }));
+    const customer = await trader({ kyc: 'pending', rial: '10000000' });
+    await open('/', customer);
+    await tap('buy-gold');
     await type({ amount: '1' });
     await reads('step-pending', 'Verification pending');
     expect(await see('review')).toBeDisabled();
+    expect((await call('GET', '/orders', customer)).items).toEqual([]);
   });
 
-  test('3 and 5. a market buy, and its profit', async () => {
+  test('3. a market buy of 1 g', async () => {
     const customer = await trader({ rial: '10000000' });
     await open('/trade', customer);
     await type({ amount: '1' });
     await confirm(customer.pin);
     await reads('receipt-commission', '45,000');
-    await price(9_950_000, 9_900_000);
-    await act(() => queries.invalidateQueries());
     await tap('see-portfolio');
-    await reads('gold-profit', '+900,000');
+    await reads('wallet-balance', '955,000');
+    await reads('gold-grams', '1 g');
   });
 
-  test('4. a limit sell locks a gram', async () => {
+  test('4. a limit sell locks a gram until it is cancelled', async () => {
     const customer = await trader({ gold: '2' });
     await open('/trade', customer);
     await tap('side-sell', 'type-limit');
@@ -152,41 +196,86 @@ describe('acceptance checks', () => {
     await reads('receipt-title', 'Open');
     await act(() => router.navigate('/portfolio'));
     await reads('gold-locked', '1 g');
+    await reads('gold-available', '1 g');
+    await tap('portfolio-orders', 'order', 'cancel', 'confirm-submit');
+    await reads('receipt-title', 'Cancelled');
+    await tap('see-portfolio');
+    await reads('gold-grams', '2 g');
+    await until(() => expect(screen.queryByTestId('gold-locked')).toBeNull());
   });
 
-  test('6. a withdrawal shows its cycle', async () => {
+  test('5. profit and loss', async () => {
+    const customer = await trader({ rial: '10000000' });
+    await call('POST', '/orders', { ...customer, body: { metal: 'gold', side: 'buy', type: 'market', grams: '1' } });
+    await price(9_950_000, 9_900_000);
+    await open('/portfolio', customer);
+    await reads('gold-profit', '+900,000');
+    await reads('gold-profit-percent', '+10.00%');
+  });
+
+  test("6. a withdrawal is queued for the next cycle, and is in its card's history", async () => {
     const customer = await trader({ rial: '1000000' });
     await open('/withdraw', customer);
     await type({ amount: '500,000' });
     await confirm(customer.pin);
-    await reads('cycle', ':45');
+    await see('receipt-title');
+    const [{ state, cycleDate }] = (await call('GET', '/withdrawals', customer)).items;
+    expect(state).toBe('queued');
+    await reads('cycle', formatDay(cycleDate, 'en'));
+    await act(() => router.navigate('/cards'));
+    await tap('card');
+    await reads('transaction-withdraw', '500,000');
   });
 
-  test('7. delivery needs half a gram', async () => {
+  test('7. delivery of gold needs half a gram', async () => {
     await open('/delivery', await trader({ gold: '0.4', rial: '2000000' }));
     await type({ amount: '0.4' });
     await reads('amount-error', '0.5 g');
+    expect(await see('review')).toBeDisabled();
   });
 
-  test('8. a facility has six equal instalments', async () => {
-    await open('/facility', await trader({ rial: '20000000' }));
+  test('8. a facility has six equal instalments and no interest line', async () => {
+    const customer = await trader({ rial: '20000000' });
+    await open('/facility', customer);
     await type({ amount: '6000000' });
     await tap('term-6');
+    await confirm(customer.pin);
+    await see('receipt-title');
     await until(() => expect(screen.getAllByTestId('instalment')).toHaveLength(6));
     for (const instalment of screen.getAllByTestId('instalment')) expect(instalment).toHaveTextContent(/1,000,000/);
+    expect(screen.queryByText(/interest/i)).toBeNull();
   });
 
-  test('10. offline, the price is marked and Confirm is disabled', async () => {
+  test('9. at 21:00 chat is closed and takes a message, and calling is disabled', async () => {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().setUTCHours(17, 30));
+    try {
+      await open('/support', await trader());
+      await reads('chat-closed', 'opens at 8:00');
+      expect(await see('call')).toBeDisabled();
+      await type({ 'chat-text': 'Sample message' });
+      await tap('send');
+      await reads('message', 'Sample message');
+    } finally {
+      clock.mockRestore();
+    }
+  });
+
+  test('10. offline, the last price is marked and Confirm is disabled', async () => {
+    const connect = (isConnected) => act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
     await open('/trade', await trader({ rial: '10000000' }));
     await type({ amount: '1' });
     await until(() => expect(screen.getByTestId('review')).toBeEnabled());
-    await act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false }));
-    await reads('not-live', 'Offline');
-    expect(await see('review')).toBeDisabled();
-    await act(() => onlineManager.setOnline(true));
+    await connect(false);
+    try {
+      await reads('not-live', 'Offline');
+      await reads('trade-price', '9,000,000');
+      expect(await see('review')).toBeDisabled();
+    } finally {
+      await connect(true);
+    }
   });
 
-  test('11. checking out a 1 g bar', async () => {
+  test('11. checking out a 1 g bar from the wallet', async () => {
     const customer = await trader({ rial: '20000000' });
     const bar = (await call('GET', '/products')).items.find(({ weightGrams }) => weightGrams === '1.000');
     await open(`/products/${bar.id}`, customer);
@@ -194,12 +283,7 @@ describe('acceptance checks', () => {
     await type(address);
     await confirm(customer.pin);
     await reads('receipt-title', 'Paid');
-  });
-
-  test('9. at 21:00 chat is closed', async () => {
-    jest.spyOn(Date, 'now').mockReturnValue(new Date().setUTCHours(17, 30));
-    await open('/support', await trader());
-    await reads('chat-closed', 'opens at 8:00');
-    expect(await see('call')).toBeDisabled();
+    expect((await call('GET', '/portfolio', customer)).wallet.balanceRial).toBe('7560000');
+    expect((await call('GET', `/products/${bar.id}`)).stock).toBe(bar.stock - 1);
   });
 });

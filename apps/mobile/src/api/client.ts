@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { type Query, QueryClient } from '@tanstack/react-query';
 import { usePreferences } from '~/state/preferences';
 import { useSession } from '~/state/session';
+import { shortenLongLists } from './long-lists';
 
 /** Set at build time for phones. The web build is served by the server that it calls. */
 export const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -18,6 +19,7 @@ export const queries = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+shortenLongLists(queries);
 
 export const persistence = {
   persister: createAsyncStoragePersister({ storage: AsyncStorage, throttleTime: 200 }),

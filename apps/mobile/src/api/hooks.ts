@@ -9,9 +9,11 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { useSignedIn } from '~/state/session';
 import { api, queries } from './client';
+import { isShort } from './long-lists';
 
 /** Prices, and whatever else changes by itself, are asked for this often. */
 export const POLL_MS = 10_000;
@@ -47,6 +49,8 @@ export function usePages<P extends Get>(path: P, ...[input]: Arguments<Input<'ge
       }),
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
+    refetchOnWindowFocus: isShort,
+    refetchOnReconnect: isShort,
     enabled,
     refetchInterval,
   });
@@ -70,14 +74,16 @@ export function useOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
-/** The device's time, again every `everyMs`. */
+/** The device's time, again every `everyMs` while the screen shows. Screens under it stay mounted, and must stay idle. */
 export function useNow(everyMs: number): number {
-  const [now, setNow] = useState(Date.now);
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  const focused = useIsFocused();
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), everyMs);
+    if (!focused) return;
+    const timer = setInterval(tick, everyMs);
     return () => clearInterval(timer);
-  }, [everyMs]);
-  return now;
+  }, [everyMs, focused]);
+  return Date.now();
 }
 
 export function useMe(): UseQueryResult<Schemas['Me']> {

@@ -3,12 +3,21 @@ import { onlineManager } from '@tanstack/react-query';
 import bold from 'vazirmatn/fonts/webfonts/Vazirmatn-Bold.woff2';
 import regular from 'vazirmatn/fonts/webfonts/Vazirmatn-Regular.woff2';
 
-export const fonts: Record<string, number | string> = { Vazirmatn: regular, VazirmatnBold: bold };
 export const depositReturn: 'app' | 'web' = 'web';
 
 export function startDevice(): void {
   onlineManager.setOnline(navigator.onLine);
-  if (!__DEV__) navigator.serviceWorker?.register('/app/service-worker.js').catch(console.warn);
+  // Fetched now and no sooner: the script has had the link to itself, and the first screen is yet to be drawn.
+  for (const [family, file] of Object.entries({ Vazirmatn: regular, VazirmatnBold: bold })) {
+    const font = new FontFace(family, `url(${file})`, { display: 'swap' });
+    document.fonts.add(font);
+    font.load().catch(console.warn);
+  }
+}
+
+/** A browser shows text while the fonts are on their way. */
+export function useFontsReady(): boolean {
+  return true;
 }
 
 export function applyLanguage(language: Language, title: string): void {

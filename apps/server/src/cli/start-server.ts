@@ -55,7 +55,7 @@ export async function startServer({
     );
     await prepare?.(services);
     const http = await createHttp(services);
-    await serveWebBuilds(http, webBuilds);
+    await serveWebBuilds(http, webBuilds, services);
     await http.listen({ host: parts.config.host, port: parts.config.port });
     if (timers) platform.jobs.startTimers();
 

@@ -1,4 +1,4 @@
 import { gated } from '~/features/identity/gate';
-import { HistoryScreen } from '~/features/portfolio/history-screens';
+import { HistoryScreen } from '~/features/portfolio/history-screen';
 
 export default gated('signed-in', HistoryScreen);

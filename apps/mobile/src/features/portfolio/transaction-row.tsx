@@ -2,12 +2,22 @@ import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
-import { Badge, Change, Hint, Inline, Money, space, Text, useColours, useFormat } from '~/ui';
+import { Pressable, View } from 'react-native';
+import { Badge, Change, Hint, Money, space, Text, themed, useFormat, useLook } from '~/ui';
 
 export type Transaction = Schemas['Transaction'];
 
-const spread = { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 } as const;
+const styles = themed(({ colours }) => ({
+  row: { paddingHorizontal: space.l, paddingVertical: space.m },
+  pressed: { backgroundColor: colours.sunken },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
+}));
 
 export function useTypeNames(): Record<Transaction['type'], string> {
   const { t } = useLingui();
@@ -32,7 +42,7 @@ export const TransactionRow = memo(function TransactionRow({ transaction }: { tr
   const format = useFormat();
   const { id, type, status, metal, grams, amountRial, changePercent } = transaction;
   const price = transaction.price === null ? undefined : format.money(transaction.price);
-  const { sunken } = useColours();
+  const sheet = styles(useLook());
   const label = [useTypeNames()[type], grams && format.grams(grams), metal && format.metal(metal)]
     .filter(Boolean)
     .join(' ');
@@ -41,24 +51,19 @@ export const TransactionRow = memo(function TransactionRow({ transaction }: { tr
       role="button"
       onPress={() => router.push(`/history/${id}`)}
       testID={`transaction-${type}`}
-      style={({ pressed }) => ({
-        paddingHorizontal: space.l,
-        paddingVertical: space.m,
-
-        backgroundColor: pressed ? sunken : undefined,
-      })}
+      style={({ pressed }) => [sheet.row, pressed && sheet.pressed]}
     >
-      <Inline style={spread}>
+      <View style={sheet.line}>
         <Text>{label}</Text>
         {amountRial === null ? null : <Money rial={amountRial} />}
-      </Inline>
+      </View>
       {price ? (
-        <Inline style={spread}>
+        <View style={sheet.line}>
           <Hint>{t`${price} a gram`}</Hint>
           {status === 'settled' ? <Change percent={changePercent} testID="change" /> : null}
-        </Inline>
+        </View>
       ) : null}
-      <Inline style={spread}>
+      <View style={sheet.line}>
         <Text size="caption" colour="muted">
           {format.moment(transaction.createdAt)}
         </Text>
@@ -68,7 +73,7 @@ export const TransactionRow = memo(function TransactionRow({ transaction }: { tr
             label={status === 'pending' ? t`Pending` : t`Not completed`}
           />
         )}
-      </Inline>
+      </View>
     </Pressable>
   );
 });

@@ -13,6 +13,7 @@ export { type CountClosedTrade, loadClosedMarketCaps } from './closed-market.ts'
 export { checkHistory, type HistoryRow, historyColumns, metalColumn, storeHistory } from './import-history.ts';
 export { loadMarket, loadServiceHalt, type Market, tradablePrice } from './market.ts';
 export { sourceOf } from './poll-feeds.ts';
+export { readPriceBoard } from './price-board.ts';
 export { offerPrice } from './publish-price.ts';
 
 export const prices: Feature = {

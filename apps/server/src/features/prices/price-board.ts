@@ -50,7 +50,7 @@ async function loadTrend(
 }
 
 /** Every phone asks for this every ten seconds, so it is answered from memory, as ready bytes. */
-export async function openPriceBoard(services: Services): Promise<() => Buffer> {
+async function openPriceBoard(services: Services): Promise<() => Buffer> {
   const { db, clock, settings, signals } = services;
   const board = await signals.mirror(PRICES_CHANGED, async () => {
     const market = await loadMarket(db);
@@ -87,4 +87,21 @@ export async function openPriceBoard(services: Services): Promise<() => Buffer> 
     rendered = { from, at: now.getTime(), bytes: Buffer.from(JSON.stringify(answer)) };
     return rendered.bytes;
   };
+}
+
+const boards = new WeakMap<Services, Promise<() => Buffer>>();
+
+/** A server's one board, which is opened when it is first asked for. */
+export function priceBoardOf(services: Services): Promise<() => Buffer> {
+  let board = boards.get(services);
+  if (!board) {
+    board = openPriceBoard(services);
+    boards.set(services, board);
+    board.catch(() => boards.delete(services));
+  }
+  return board;
+}
+
+export async function readPriceBoard(services: Services): Promise<z.infer<typeof boardSchema>> {
+  return JSON.parse((await priceBoardOf(services))().toString());
 }

@@ -7,7 +7,7 @@ import type { Services } from '../feature.ts';
 import { ranges, readCandles } from './candles.ts';
 import { operatorRoutes, priceAnswer, priceRecord } from './operator-routes.ts';
 import { sourceOf } from './poll-feeds.ts';
-import { boardSchema, openPriceBoard } from './price-board.ts';
+import { boardSchema, priceBoardOf } from './price-board.ts';
 import { offerPrice } from './publish-price.ts';
 
 const candlesSchema = z.object({
@@ -16,18 +16,12 @@ const candlesSchema = z.object({
 
 export function routes(api: Api, services: Services): void {
   const { db, clock, settings, providers } = services;
-  let board: Promise<() => Buffer> | undefined;
 
   api.get(
     '/prices',
     route('visitor', 'The current price of each metal', { response: { 200: boardSchema } }),
-    async (_request, reply) => {
-      board ??= openPriceBoard(services).catch((error) => {
-        board = undefined;
-        throw error;
-      });
-      return reply.type('application/json; charset=utf-8').send((await board)() as never);
-    },
+    async (_request, reply) =>
+      reply.type('application/json; charset=utf-8').send((await priceBoardOf(services))() as never),
   );
 
   api.get(

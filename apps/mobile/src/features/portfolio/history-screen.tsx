@@ -1,24 +1,9 @@
-import { formatPercent } from '@goldsilver/domain/format';
 import { parseDate } from '@goldsilver/domain/typing';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useGet, usePages } from '~/api/hooks';
-import {
-  Button,
-  Choices,
-  Empty,
-  FormField,
-  IconButton,
-  Loaded,
-  PagedList,
-  Receipt,
-  Screen,
-  Sheet,
-  useDayHint,
-  useFormat,
-  useId,
-} from '~/ui';
+import { usePages } from '~/api/hooks';
+import { Button, Choices, Empty, FormField, IconButton, PagedList, Screen, Sheet, useDayHint } from '~/ui';
 import { type Transaction, TransactionRow, useTypeNames } from './transaction-row';
 
 interface Filters {
@@ -27,17 +12,9 @@ interface Filters {
   to?: string;
 }
 
-const receipts: Partial<Record<Transaction['type'], string>> = {
-  buy: '/orders',
-  sell: '/orders',
-  deposit: '/deposits',
-  withdraw: '/withdrawals',
-  transferOut: '/transfers',
-  facility: '/facilities',
-  instalment: '/facilities',
-  storePurchase: '/store-orders',
-  delivery: '/deliveries',
-};
+function drawRow(transaction: Transaction): ReactNode {
+  return <TransactionRow transaction={transaction} />;
+}
 
 function FilterSheet({ filters, onChange }: { filters: Filters; onChange(filters: Filters): void }): ReactNode {
   const { t } = useLingui();
@@ -105,7 +82,7 @@ export function HistoryScreen(): ReactNode {
           />
         }
       >
-        {(transaction) => <TransactionRow transaction={transaction} />}
+        {drawRow}
       </PagedList>
       {filtering ? (
         <FilterSheet
@@ -116,41 +93,6 @@ export function HistoryScreen(): ReactNode {
           }}
         />
       ) : null}
-    </Screen>
-  );
-}
-
-export function TransactionScreen(): ReactNode {
-  const { t } = useLingui();
-  const [format, names] = [useFormat(), useTypeNames()];
-  const query = useGet('/transactions/{id}', { path: { id: useId() } });
-  const source = query.data?.sourceId && receipts[query.data.type];
-  return (
-    <Screen
-      title={t`Receipt`}
-      footer={
-        source && (
-          <Button kind="plain" label={t`More details`} to={`${source}/${query.data?.sourceId}`} testID="details" />
-        )
-      }
-    >
-      <Loaded query={query}>
-        {(row) => (
-          <Receipt
-            {...row}
-            title={names[row.type]}
-            note={{ pending: t`Pending`, settled: t`Completed`, failed: t`Not completed` }[row.status]}
-            tone={({ pending: 'waiting', settled: 'good', failed: 'plain' } as const)[row.status]}
-            facts={[
-              [t`Amount of money`, row.amountRial && format.money(row.amountRial)],
-              [t`Weight`, row.grams && row.metal && `${format.grams(row.grams)} ${format.metal(row.metal)}`],
-              [t`Price of a gram`, row.price !== null && format.money(row.price)],
-              [t`Commission`, row.commissionRial && format.money(row.commissionRial)],
-              [t`Price change since`, row.changePercent && formatPercent(row.changePercent, format.language)],
-            ]}
-          />
-        )}
-      </Loaded>
     </Screen>
   );
 }

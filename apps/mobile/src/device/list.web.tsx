@@ -1,4 +1,4 @@
 import { lazy } from 'react';
 
 /** The first screen has no long list, so a browser fetches this when it first needs one. */
-export const FlashList = lazy(async () => ({ default: (await import('@shopify/flash-list')).FlashList }));
+export const List = lazy(() => import('./browser-list'));

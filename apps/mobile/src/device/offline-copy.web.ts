@@ -1,0 +1,30 @@
+const HOME = /^\/app\/?$/;
+
+function changeOver(registration: ServiceWorkerRegistration | undefined): void {
+  registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
+}
+
+/**
+ * An installed copy can stay open for weeks, so it fetches a new release whenever it is brought back. The running one
+ * keeps its own files until it starts again or is put away on Home: elsewhere the customer may be fetching an SMS code.
+ */
+export async function keepOfflineCopy(): Promise<void> {
+  const { serviceWorker } = navigator;
+  // There is none without HTTPS.
+  if (__DEV__ || !serviceWorker) return;
+
+  let installed = serviceWorker.controller !== null;
+  serviceWorker.addEventListener('controllerchange', () => {
+    if (installed) location.reload();
+    installed = true;
+  });
+  changeOver(await serviceWorker.getRegistration());
+
+  // The worker fetches the whole build, so it waits until the first screen has all that it needs.
+  await document.fonts.ready;
+  const registration = await serviceWorker.register('/app/service-worker.js');
+  document.addEventListener('visibilitychange', () => {
+    if (document.visibilityState === 'visible') registration.update().catch(console.warn);
+    else if (HOME.test(location.pathname)) changeOver(registration);
+  });
+}

@@ -1,0 +1,2 @@
+/** expo-crypto would do the same, and bring its ciphers along. */
+export const getRandomValues = crypto.getRandomValues.bind(crypto);
