@@ -14,10 +14,10 @@ type Subject = [id: string | null, name: string | null];
 type Change = [action: string, subjectId: string | null, stored: unknown];
 
 const subjectName = sql`coalesce(
-  (select concat_ws(chr(10), full_name, phone) from users where id = subject.id),
-  (select name from operators where id = subject.id),
-  (select sku from products where id = subject.id),
-  (select serial::text from paya_batches where id = subject.id))`;
+  (select concat_ws(chr(10), full_name, phone) from users where id = subject.row_id),
+  (select name from operators where id = subject.row_id),
+  (select sku from products where id = subject.row_id),
+  (select serial::text from paya_batches where id = subject.row_id))`;
 
 export function auditLogRoute(api: Api, services: Services): void {
   function spellSubject([id, name]: Subject, language: Language): string {
@@ -48,7 +48,7 @@ export function auditLogRoute(api: Api, services: Services): void {
         (select name from operators where id = operator_id) as operator,
         jsonb_build_array(subject_id, ${subjectName}) as subject,
         jsonb_build_array(action, subject_id, before) as before, jsonb_build_array(action, subject_id, after) as after
-      from audit_log log, lateral (select case when subject_id ~ '^[0-9a-f-]{36}$' then subject_id::uuid end as id) subject
+      from audit_log log, lateral (select case when subject_id ~ '^[0-9a-f-]{36}$' then subject_id::uuid end as row_id) subject
       where ${q ? await matchingEvents(services, q) : true}`,
   });
 }

@@ -113,7 +113,7 @@ export async function importTable<Row>(bytes: Buffer, definition: ImportColumns<
   if (!header) {
     const missing = missingFrom(table.slice(0, HEADER_DEPTH).find(isHeader) ?? []);
     throw invalidRequest('file', {
-      en: `The file has no column named ${missing.map(({ key }) => key).join(', ')}. It must be CSV UTF-8 or xlsx, with a header row.`,
+      en: `The file has no column named ${missing.map(({ column }) => column.label.en.toLowerCase()).join(', ')}. It must be CSV UTF-8 or xlsx, with a header row.`,
       fa: `ستون ${missing.map(({ column }) => `«${column.label.fa}»`).join('، ')} در فایل نیست. فایل باید CSV UTF-8 یا xlsx و دارای سطر عنوان باشد.`,
     });
   }
@@ -121,7 +121,7 @@ export async function importTable<Row>(bytes: Buffer, definition: ImportColumns<
     const [place = -1, second] = placesIn(header, names);
     if (second !== undefined)
       throw invalidRequest('file', {
-        en: `The file has two ${key} columns.`,
+        en: `The file has two ${column.label.en.toLowerCase()} columns.`,
         fa: `ستون «${column.label.fa}» دو بار در فایل آمده است.`,
       });
     return { key, column, place };
