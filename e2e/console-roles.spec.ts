@@ -101,3 +101,27 @@ test('fulfilment ships an order through a lost connection, and cannot approve it
   await expect(see(desk, 'reject')).toHaveCount(1);
   await expect(see(desk, 'approve')).toHaveCount(0);
 });
+
+test("finance fills in a batch's own table, and imports it as the bank's results", async ({
+  openConsole,
+  say,
+  server,
+}) => {
+  const trader = await server.trader({ rial: '3000000' });
+  for (const amountRial of ['1000000', '2000000'])
+    await trader.post('/withdrawals', { amountRial, cardId: trader.cardId });
+  await server.passSeconds(8 * 86_400);
+  const states = async () => (await trader.get('/withdrawals')).items.map(({ state }) => state);
+  const desk = await openConsole('/paya', 'finance');
+  const [download] = await Promise.all([desk.waitForEvent('download'), tap(desk, 'download-csv')]);
+  const [head, paid, returned] = (await readFile(await download.path(), 'utf8')).split('\r\n');
+  const buffer = Buffer.from([head, `${paid}موفق`, `${returned}برگشتی`, `${paid}موفق`].join('\n'));
+  await tap(desk, 'import');
+  await desk.locator('input[type="file"]').setInputFiles({ name: 'results.csv', mimeType: 'text/csv', buffer });
+  await expect(see(desk, 'import-problems')).toContainText(say('This repeats row 2.', 'تکرار ردیف ۲ است.'));
+  await expect(see(desk, 'import-rows')).toContainText(say('returned', 'برگشتی'));
+  expect(await states()).toEqual(['sentToPaya', 'sentToPaya']);
+  await tap(desk, 'submit');
+  await act(await openConsole('/approvals', 'finance'), 'approve');
+  await expect.poll(states).toEqual(['returned', 'settled']);
+});

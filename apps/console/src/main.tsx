@@ -2,6 +2,7 @@ import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
 import './ui/theme.css';
 import './ui/parts.css';
+import './ui/tables.css';
 import './shell/sidebar.css';
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';

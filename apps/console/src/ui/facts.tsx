@@ -17,11 +17,42 @@ export function Facts({ rows }: { rows: [label: string, value: ReactNode][] }): 
   );
 }
 
-/** A small table whose first column names the rows, and whose others are figures. */
-export function Figures({ head, rows }: { head: string[]; rows: ReactNode[][] }): ReactNode {
+interface Grid {
+  head: string[];
+  rows: ReactNode[][];
+}
+
+/** In a narrow window each row stacks, and `data-label` stands beside its cell. */
+export function SmallTable({ head, rows }: Grid): ReactNode {
+  return (
+    <Table className="stacks">
+      <Table.Thead>
+        <Table.Tr>
+          {head.map((label) => (
+            <Table.Th key={label}>{label}</Table.Th>
+          ))}
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {[...rows.entries()].map(([place, cells]) => (
+          <Table.Tr key={place}>
+            {head.map((label, column) => (
+              <Table.Td key={label} data-label={column > 0 ? label : undefined}>
+                {cells[column]}
+              </Table.Td>
+            ))}
+          </Table.Tr>
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+}
+
+/** A table whose first column names the rows, and whose others are figures. */
+export function Figures(grid: Grid): ReactNode {
   return (
     <div className="figures">
-      <Table data={{ head, body: rows }} />
+      <SmallTable {...grid} />
     </div>
   );
 }

@@ -14,7 +14,6 @@ export * from './page-tabs';
 export * from './pills';
 export * from './plate';
 export * from './row-facts';
-export * from './rows';
 export * from './search-box';
 export * from './states';
 export * from './use-common-fields';

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Box, NativeSelect } from '@mantine/core';
+import { Box, Group, NativeSelect } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { type Column, isState, type ListAnswer } from './cell';
 import { DayInput } from './day-input';
@@ -52,18 +52,20 @@ export function ListFilters({ list, search }: { list: ListAnswer; search?: strin
       {filtersFor(list.columns.filter(isState))}
       {search ? <SearchBox label={search} /> : null}
       {filtersFor(list.columns.filter((column) => column.choices && !isState(column)))}
-      {ends.map(([end, label]) => (
-        <DayInput
-          key={end}
-          size="xs"
-          w={130}
-          name={end}
-          label={label}
-          value={filters[end]}
-          onChange={(day) => setFilters({ [end]: day })}
-          data-testid={`filter-${end}`}
-        />
-      ))}
+      <Group gap="xs">
+        {ends.map(([end, label]) => (
+          <DayInput
+            key={end}
+            size="xs"
+            w={130}
+            name={end}
+            label={label}
+            value={filters[end]}
+            onChange={(day) => setFilters({ [end]: day })}
+            data-testid={`filter-${end}`}
+          />
+        ))}
+      </Group>
     </>
   );
 }

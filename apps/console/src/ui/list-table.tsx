@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { Anchor, Group, Table, VisuallyHidden } from '@mantine/core';
+import { Anchor, Group, Paper, Table, VisuallyHidden } from '@mantine/core';
 import { Link } from '@tanstack/react-router';
 import type { ReactNode } from 'react';
 import { Cell, type Column, type Item, isFigure } from './cell';
 import { RowContext } from './row-facts';
-import { Rows } from './rows';
 import { useFormat } from './use-format';
 
 interface Props {
@@ -37,39 +36,41 @@ export function ListTable({ columns, items, linked, actions }: Props): ReactNode
   }
 
   return (
-    <Rows>
-      <Table.Thead>
-        <Table.Tr>
-          {filled.map((column) => (
-            <Table.Th key={column.key} ta={alignmentOf(column)}>
-              {text(column.label)}
-            </Table.Th>
-          ))}
-          {actions ? (
-            <Table.Th className="actions">
-              <VisuallyHidden>{t`Actions`}</VisuallyHidden>
-            </Table.Th>
-          ) : null}
-        </Table.Tr>
-      </Table.Thead>
-      <Table.Tbody>
-        {keyed.map(({ item, key }) => (
-          <Table.Tr key={key}>
+    <Paper className="rows" tabIndex={0}>
+      <Table className="stacks" verticalSpacing={5} horizontalSpacing={8}>
+        <Table.Thead>
+          <Table.Tr>
             {filled.map((column) => (
-              <Table.Td key={column.key} ta={alignmentOf(column)}>
-                {content(item, column)}
-              </Table.Td>
+              <Table.Th key={column.key} ta={alignmentOf(column)}>
+                {text(column.label)}
+              </Table.Th>
             ))}
             {actions ? (
-              <Table.Td className="actions">
-                <Group gap={6} wrap="nowrap" justify="end">
-                  <RowContext value={{ columns, item }}>{actions(item)}</RowContext>
-                </Group>
-              </Table.Td>
+              <Table.Th className="actions">
+                <VisuallyHidden>{t`Actions`}</VisuallyHidden>
+              </Table.Th>
             ) : null}
           </Table.Tr>
-        ))}
-      </Table.Tbody>
-    </Rows>
+        </Table.Thead>
+        <Table.Tbody>
+          {keyed.map(({ item, key }) => (
+            <Table.Tr key={key}>
+              {filled.map((column) => (
+                <Table.Td key={column.key} data-label={text(column.label)} ta={alignmentOf(column)}>
+                  {content(item, column)}
+                </Table.Td>
+              ))}
+              {actions ? (
+                <Table.Td className="actions">
+                  <Group gap={6} wrap="nowrap" justify="end">
+                    <RowContext value={{ columns, item }}>{actions(item)}</RowContext>
+                  </Group>
+                </Table.Td>
+              ) : null}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Paper>
   );
 }

@@ -16,7 +16,12 @@ export function PageTabs({ tabs }: { tabs: Tab[] }): ReactNode {
     >
       <Tabs.List mb="sm">
         {tabs.map(([name, label]) => (
-          <Tabs.Tab key={name} value={name} px={tabs.length > 10 ? 6 : 'sm'} data-testid={`tab-${name}`}>
+          <Tabs.Tab
+            key={name}
+            value={name}
+            px={{ base: 6, sm: tabs.length > 10 ? 6 : 'sm' }}
+            data-testid={`tab-${name}`}
+          >
             {label}
           </Tabs.Tab>
         ))}

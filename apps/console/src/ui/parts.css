@@ -82,47 +82,6 @@ td .figure {
   }
 }
 
-.figures {
-  overflow-x: auto;
-  font-variant-numeric: tabular-nums;
-  & :is(th, td):first-child {
-    padding-inline-start: 0;
-  }
-  & :is(th, td):not(:first-child) {
-    padding-inline-end: 0;
-    text-align: right;
-  }
-  & td:not(:first-child) {
-    white-space: nowrap;
-  }
-}
-
-.rows {
-  position: relative;
-  overflow-x: auto;
-  & tr {
-    height: 40px;
-    background: var(--mantine-color-body);
-  }
-  & tbody tr:hover {
-    background: var(--mantine-color-default-hover);
-  }
-  & tr > :first-child {
-    padding-inline-start: 16px;
-  }
-  & tr > :last-child {
-    padding-inline-end: 12px;
-  }
-  & .actions {
-    width: 0;
-    background: inherit;
-    @media (min-width: 62em) {
-      position: sticky;
-      inset-inline-end: 0;
-    }
-  }
-}
-
 .sunken {
   padding: 4px 12px;
   border-radius: 10px;

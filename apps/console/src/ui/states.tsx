@@ -16,7 +16,11 @@ export function Warning({ children, tools, testId = 'failure' }: Message): React
       <Text component="div" flex="1 1 200px">
         {children}
       </Text>
-      {tools}
+      {tools ? (
+        <Group gap={6} ms="auto">
+          {tools}
+        </Group>
+      ) : null}
     </Group>
   ) : null;
 }

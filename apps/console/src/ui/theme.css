@@ -40,9 +40,3 @@ input:not([dir]) {
   --rdp-day_button-height: 32px;
   --rdp-day_button-width: 32px;
 }
-
-th.mantine-Table-th {
-  color: var(--mantine-color-dimmed);
-  font-size: 13px;
-  font-weight: 400;
-}

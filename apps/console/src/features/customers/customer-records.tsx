@@ -1,15 +1,22 @@
 import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
+import { Paper } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useHasRole } from '~/features/operators/roles';
 import { pageAt } from '~/shell/pages';
-import { Empty, List, Mark, PageTabs, Rows, type Tab, useFormat, useMetalNames } from '~/ui';
+import { Empty, List, Mark, PageTabs, SmallTable, type Tab, useFormat, useMetalNames } from '~/ui';
 
 const OWNER_COLUMNS = ['fullName', 'payee', 'phone', 'subject'];
 
 function ShortList({ head, body }: { head: string[]; body: ReactNode[][] }): ReactNode {
   const { t } = useLingui();
-  return body.length > 0 ? <Rows data={{ head, body }} /> : <Empty>{t`Nothing has been recorded here yet.`}</Empty>;
+  return body.length > 0 ? (
+    <Paper className="rows">
+      <SmallTable head={head} rows={body} />
+    </Paper>
+  ) : (
+    <Empty>{t`Nothing has been recorded here yet.`}</Empty>
+  );
 }
 
 /** Everything that the customer has done, as far as the operator's role may see it. */

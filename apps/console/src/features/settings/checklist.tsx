@@ -21,11 +21,13 @@ export function Checklist({ items, checklist }: Settings): ReactNode {
             )}
             <Text flex="1 1 240px">{text(step.text)}</Text>
             {setting ? (
-              <Text fw={700}>
-                <bdi>{text(setting.shown)}</bdi>
-              </Text>
+              <Group gap="sm" ms="auto">
+                <Text fw={700}>
+                  <bdi>{text(setting.shown)}</bdi>
+                </Text>
+                {step.done ? null : <EditSetting setting={setting} label={t`Confirm or change`} />}
+              </Group>
             ) : null}
-            {setting && !step.done ? <EditSetting setting={setting} label={t`Confirm or change`} /> : null}
           </Group>
         );
       })}

@@ -14,10 +14,10 @@ export function SettingRow({ setting }: { setting: Setting }): ReactNode {
     <Group className="ruled" data-testid={setting.key}>
       <Text flex="1 1 280px">{text(setting.label)}</Text>
       {proposed ? <Mark tone="waiting">{t`Awaiting approval: ${proposed}`}</Mark> : null}
-      <Text fw={700}>
-        <bdi>{text(setting.shown)}</bdi>
-      </Text>
-      <Group gap={6} ms="auto">
+      <Group gap={6} ms="auto" justify="end">
+        <Text fw={700} me={6}>
+          <bdi>{text(setting.shown)}</bdi>
+        </Text>
         <EditSetting setting={setting} label={t`Edit`} />
         <Button onClick={open} aria-haspopup="dialog" data-testid="history">{t`History`}</Button>
       </Group>
