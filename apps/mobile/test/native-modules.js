@@ -4,6 +4,8 @@ for (const name of ['fetch', 'FormData', 'Blob', 'AbortController', 'URL', 'URLS
   Object.defineProperty(globalThis, name, { value: node[name], configurable: true, writable: true });
 process.env.EXPO_PUBLIC_API_URL = process.env[`SANDBOX_${require('react-native').Platform.OS}`];
 
+require('react-native-gesture-handler/jestSetup');
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
