@@ -13,7 +13,7 @@
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="icon" href="/app/icon-192.png" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
-    <script async src="/app/first-prices.js"></script>
+    <script async fetchpriority="high" src="/app/first-prices.js"></script>
     <style>
       html { --ground: #f6f2ea; --surface: #fffdf9; --sunken: #ece6d9; --line: #ddd5c4; --ink: #16202e; --muted: #565e6b; }
       html[data-theme="dark"] { --ground: #12151b; --surface: #1b2029; --sunken: #262c37; --line: #323a47; --ink: #f3efe6; --muted: #a9b0bc; }

@@ -42,6 +42,8 @@ export function RootLayout(): ReactNode {
   useEffect(() => void hideInAppSwitcher(signedIn).catch(console.warn), [signedIn]);
   useEffect(() => {
     if (!ready) return;
+    // On a return they may have arrived only now.
+    takePricesFromPage(queries);
     removeFirstPaint();
     keepOfflineCopy().catch(console.warn);
   }, [ready]);
