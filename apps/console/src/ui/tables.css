@@ -41,6 +41,9 @@ th.mantine-Table-th {
   .rows {
     --sides: 16px;
   }
+  .lines {
+    text-align: end;
+  }
   .actions > div {
     flex-wrap: wrap;
     justify-content: start;
