@@ -65,3 +65,25 @@ test('a delivery asked for before the account was frozen is not shipped, and can
   await trader.post(`/deliveries/${id}/cancel`);
   expect(await balances(trader)).toEqual({ rial: '1500000', lockedRial: '0', gold: '2.000', lockedGold: '0.000' });
 });
+
+test.each([
+  ['AB 12', 'ab۱۲', 'X-9، ab ۱۲'],
+  ['ج-۳۴', 'ج-34', 'X-9 ج-34'],
+])('bar %s is the same bar as %s, and leaves the list when "%s" ships', async (serial, retyped, serials) => {
+  const [trader, operator] = [await server.trader({ gold: '2', rial: '1500000' }), await server.operator()];
+  const move = async (direction, serial) => {
+    const bar = { metal: 'gold', direction, weightGrams: '1', purity: 750, serial, receipt: 'R-2', costRial: '0' };
+    return (await server.approve(await operator.post('/operator/vault/movements', bar))).state;
+  };
+  expect([
+    await move('in', serial),
+    await move('in', retyped),
+    await move('out', retyped),
+    await move('in', serial),
+  ]).toEqual(['applied', 'failed', 'applied', 'applied']);
+
+  const { id } = await trader.post('/deliveries', { metal: 'gold', grams: '1', address });
+  for (const step of [{ state: 'preparing' }, { state: 'shipped', grams: '1', serials, shipmentCode: 'P-3' }])
+    await operator.post(`/operator/deliveries/${id}/state`, step);
+  expect(await move('out', serial)).toBe('failed');
+});

@@ -1,7 +1,6 @@
 import { formatGrams, metalName, type Text } from '@goldsilver/domain/format';
 import { parseCode } from '@goldsilver/domain/identifiers';
 import { trackingNumber } from '@goldsilver/domain/tracking';
-import { toLatinDigits } from '@goldsilver/domain/typing';
 import { z } from 'zod';
 import { defineCommand, line } from '../../ledger/index.ts';
 import { field, reached, typed } from '../../platform/api/fields.ts';
@@ -9,7 +8,7 @@ import { getOwned } from '../../platform/api/own-routes.ts';
 import { sameText } from '../../platform/keyring.ts';
 import { alreadyDecided, invalidRequest, type Refusal, refuse } from '../../platform/refusal.ts';
 import { loadFreeze } from '../identity/index.ts';
-import { releaseFromCustody } from '../vault/index.ts';
+import { barsNamedIn, loadSerials, releaseFromCustody, type Serials } from '../vault/index.ts';
 import type { Delivery } from './tables.ts';
 
 export const moveRequest = z.discriminatedUnion('state', [
@@ -40,17 +39,21 @@ const steps: Record<Move['state'], { from: Delivery['state'][]; title: Text }> =
 /** Its answer is only the state, since an operator must never see the hand-over code. */
 export const moveDelivery = defineCommand<
   { id: string; userId: string; move: Move },
-  [Delivery, Refusal | undefined],
+  [Delivery, Refusal | undefined, Serials],
   Pick<Delivery, 'id' | 'state'>
 >({
   name: 'delivery.move',
   guard: 'signed-in',
   customers: ({ userId }) => [userId],
   load: (db, [{ input }]) =>
-    Promise.all([getOwned(db, 'deliveries', input.id, input.userId), loadFreeze(db, input.userId)]),
+    Promise.all([
+      getOwned(db, 'deliveries', input.id, input.userId),
+      loadFreeze(db, input.userId),
+      input.move.state === 'shipped' ? loadSerials(db) : new Map(),
+    ]),
   decide({ id, userId, move }, decision) {
     const { changes, now } = decision;
-    const [delivery, frozen] = decision.loaded;
+    const [delivery, frozen, inVault] = decision.loaded;
     const { metal, fee_rial } = delivery;
     const { state } = move;
     if (!steps[state].from.includes(delivery.state)) return alreadyDecided();
@@ -72,22 +75,15 @@ export const moveDelivery = defineCommand<
     }
     const milligrams = move.state === 'shipped' ? move.grams : delivery.milligrams;
     if (move.state === 'shipped') {
-      const serials = move.serials.split(/[\s,،]+/).filter(Boolean);
-      // A bar that stayed on the vault's list would be published as held, so it is taken off in either kind of digits.
-      const spellings = [...new Set([...serials, ...serials.map(toLatinDigits)])];
       releaseFromCustody(decision, 'delivery', {
         userId,
         metal,
         milligrams,
-        serials: spellings,
+        serials: barsNamedIn(move.serials, inVault),
         receipt: trackingNumber(id),
       });
       changes.post('delivery_fee', [line.wallet(userId, -fee_rial), line.dealer('fees', 'rial', fee_rial)]);
-      changes.update(
-        'deliveries',
-        { id },
-        { milligrams, serials: serials.join(', '), shipment_code: move.shipmentCode },
-      );
+      changes.update('deliveries', { id }, { milligrams, serials: move.serials, shipment_code: move.shipmentCode });
       changes.update('transactions', { id }, { milligrams });
     }
     changes.update('deliveries', { id }, { state, timeline: reached(delivery.timeline, state, now) });

@@ -1,12 +1,11 @@
-import type { Text } from '@goldsilver/domain/format';
 import { type Metal, type Milligrams, metals } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { type Changes, type Decision, defineCommand, type EntryKind, line } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
-import type { Db } from '../../platform/database/tables.ts';
 import { refuse } from '../../platform/refusal.ts';
 import { defineApproval } from '../feature.ts';
+import { alreadyInVault, loadSerials, type Serials, serialKey } from './bars.ts';
 import { describeMovements } from './describe-movements.ts';
 import { finenessOf } from './settings.ts';
 import type { Movement } from './tables.ts';
@@ -31,48 +30,32 @@ export function recordMovement(changes: Changes, movement: Omit<Movement, 'id' |
   changes.insert('vault_movements', { id: changes.newId(), at: changes.now, ...movement });
 }
 
-/** The numbered bars that are in the vault now. */
-export const barsInVault = sql`select * from (select distinct on (serial) * from vault_movements where serial is not null order by serial, id desc) latest where milligrams > 0`;
-
-/** Those of `serials` that are in the vault now. */
-export async function loadSerialsInVault(db: Db, serials: string[]): Promise<Set<string>> {
-  const { rows } = await sql<{ serial: string }>`
-    select serial from unnest(${serials}::text[]) wanted (serial)
-    where (select milligrams from vault_movements where serial = wanted.serial order by id desc limit 1) > 0`.execute(
-    db,
-  );
-  return new Set(rows.map(({ serial }) => serial));
-}
-
-export function alreadyInVault(serial: string): Text {
-  return { en: `Bar ${serial} is already in the vault.`, fa: `شمش ${serial} هم‌اکنون در خزانه است.` };
-}
-
 /**
  * Only the dealer's unsold metal can leave this way. A list of bars is all or nothing, and may take seconds to write,
  * so it waits for other vault movements only, and touches the totals that every trade needs just before its commit.
  */
-export const moveMetal = defineCommand<MovementRequest[], Set<string>, { movements: number }>({
+export const moveMetal = defineCommand<MovementRequest[], Serials, { movements: number }>({
   name: 'vault.move',
   guard: 'spend',
   customers: () => [],
-  async load(db, [{ input }]) {
-    const serials = input.flatMap(({ serial }) => serial ?? []);
+  async load(db) {
     await sql`select pg_advisory_xact_lock(hashtextextended('vault movements', 0)),
       set_config('idle_in_transaction_session_timeout', '20s', true)`.execute(db);
-    return loadSerialsInVault(db, serials);
+    return loadSerials(db);
   },
   decide(movements, { loaded: inVault, changes, settings }) {
     const net = { gold: { milligrams: 0n, cost: 0n }, silver: { milligrams: 0n, cost: 0n } };
     for (const { metal, direction, weightGrams, purity, serial, receipt, costRial } of movements) {
       const isIn = direction === 'in';
-      if (serial && inVault.has(serial) === isIn) {
+      const recorded = serial && inVault.get(serialKey(serial));
+      if (serial && Boolean(recorded) === isIn) {
         const text = isIn
           ? alreadyInVault(serial)
           : { en: `Bar ${serial} is not in the vault.`, fa: `شمش ${serial} در خزانه نیست.` };
         return refuse(422, 'wrong_serial', text, { serial });
       }
-      if (serial) inVault[isIn ? 'add' : 'delete'](serial);
+      if (recorded) inVault.delete(serialKey(recorded));
+      else if (serial) inVault.set(serialKey(serial), serial);
       // Rounded down, so that the vault never counts more than it holds.
       const size = (weightGrams * BigInt(purity)) / BigInt(finenessOf(metal, settings));
       const [milligrams, cost] = isIn ? [size, costRial] : [-size, -costRial];
@@ -83,7 +66,7 @@ export const moveMetal = defineCommand<MovementRequest[], Set<string>, { movemen
         milligrams,
         weight_milligrams: weightGrams,
         purity,
-        serial: serial ?? null,
+        serial: recorded ?? serial ?? null,
         receipt,
         cost_rial: cost,
       });

@@ -12,7 +12,8 @@ import { type ImportColumn, sift, siftRepeats, textUpTo } from '../../platform/s
 import type { Services } from '../feature.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
 import { metalColumn } from '../prices/index.ts';
-import { alreadyInVault, loadSerialsInVault, movementRequest, vaultMovement } from './move-metal.ts';
+import { alreadyInVault, loadSerials, serialKey } from './bars.ts';
+import { movementRequest, vaultMovement } from './move-metal.ts';
 import { readCover } from './read-cover.ts';
 import { finenessOf } from './settings.ts';
 
@@ -131,14 +132,13 @@ export function routes(api: Api, services: Services): void {
       },
     },
     async check(table) {
-      const inVault = await loadSerialsInVault(
-        services.db,
-        table.rows.map(({ serial }) => serial),
-      );
+      const inVault = await loadSerials(services.db);
       return sift(
-        siftRepeats(table, 'serial', ({ serial }) => serial),
+        siftRepeats(table, 'serial', ({ serial }) => serialKey(serial)),
         ({ serial }) =>
-          inVault.has(serial) ? { column: 'serial', code: 'wrong_serial', text: alreadyInVault(serial) } : undefined,
+          inVault.has(serialKey(serial))
+            ? { column: 'serial', code: 'wrong_serial', text: alreadyInVault(serial) }
+            : undefined,
       );
     },
     store: (rows, request) =>
