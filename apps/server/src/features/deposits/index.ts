@@ -6,6 +6,8 @@ import { gatewaySwitches, maximumDeposit, minimumDeposit } from './settings.ts';
 import { sweepDeposits } from './settle-deposit.ts';
 import { books, migrations } from './tables.ts';
 
+export { gatewayNames } from './gateway-names.ts';
+
 export const deposits: Feature = {
   name: 'deposits',
   migrations,

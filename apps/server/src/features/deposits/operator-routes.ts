@@ -8,6 +8,7 @@ import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
 import { refuse, unavailable } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { failDeposit } from './conclude-deposit.ts';
+import { gatewayNames } from './gateway-names.ts';
 import { gatewayOf, getDeposit } from './read-deposit.ts';
 import { settleDeposit } from './settle-deposit.ts';
 import type { Deposit } from './tables.ts';
@@ -38,7 +39,7 @@ export function operatorRoutes(api: Api, services: Services): void {
       tracking: column.tracking,
       fullName: column.customer,
       amountRial: column.amount,
-      gateway: column.code('Gateway', 'درگاه'),
+      gateway: column.choice('Gateway', 'درگاه', gatewayNames),
       receipt: column.code('Receipt', 'رسید'),
       status: column.state({
         pending: { en: 'Open', fa: 'در انتظار' },

@@ -5,6 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Asset } from '../../ledger/index.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { firstIdAt } from '../../platform/ids.ts';
+import { gatewayNames } from '../deposits/index.ts';
 
 /** A side is null where the part has none: a settlement is the outside's word alone. */
 export interface ClosePart {
@@ -18,13 +19,6 @@ interface CloseLine extends ClosePart {
   asset: Asset;
   parts: ClosePart[];
 }
-
-const gatewayNames: Record<string, Text> = {
-  zarinpal: { en: 'ZarinPal', fa: 'درگاه زرین‌پال' },
-  sep: { en: 'Saman (SEP)', fa: 'درگاه سامان (سپ)' },
-  zibal: { en: 'Zibal', fa: 'درگاه زیبال' },
-  local: { en: 'Sandbox gateway', fa: 'درگاه آزمایشی' },
-};
 
 const endOf = (day: Day): Date => startOfDay(addDays(day, 1));
 
