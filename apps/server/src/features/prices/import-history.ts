@@ -1,7 +1,9 @@
 import { type Day, startOfDay } from '@goldsilver/domain/calendar';
+import { formatDigits } from '@goldsilver/domain/format';
 import { MAX_PRICE, type Metal, metals, type PricePerGram } from '@goldsilver/domain/money';
 import { type Parsed, parseDate, parseRial, unreadable } from '@goldsilver/domain/typing';
 import type { Db } from '../../platform/database/tables.ts';
+import type { Settings } from '../../platform/settings.ts';
 import {
   type ImportColumn,
   type ImportColumns,
@@ -12,6 +14,7 @@ import {
   siftRepeats,
 } from '../../platform/spreadsheets/import-table.ts';
 import { DAILY, storeCandles } from './candles.ts';
+import { outlierFactor } from './settings.ts';
 
 /** Closes on each side of a row that it is compared with. */
 const NEIGHBOURS = 5;
@@ -64,7 +67,12 @@ function neighbourMedians(rows: HistoryRow[]): Map<HistoryRow, PricePerGram | un
   return new Map(entries);
 }
 
-function faultOf(row: HistoryRow, median: PricePerGram | undefined, today: Day): Omit<RowProblem, 'row'> | undefined {
+function faultOf(
+  row: HistoryRow,
+  median: PricePerGram | undefined,
+  today: Day,
+  factor: bigint,
+): Omit<RowProblem, 'row'> | undefined {
   if (row.date > today)
     return { column: 'date', code: 'in_future', text: { en: 'The date is in the future.', fa: 'تاریخ در آینده است.' } };
   const outside = FIGURES.find((name) => row[name] < row.low || row[name] > row.high);
@@ -74,23 +82,27 @@ function faultOf(row: HistoryRow, median: PricePerGram | undefined, today: Day):
       code: 'outside_range',
       text: { en: "It lies outside the row's low and high.", fa: 'بیرون از بازهٔ کمترین و بیشترین همان ردیف است.' },
     };
-  const wild = median && FIGURES.findLast((name) => row[name] > 2n * median || 2n * row[name] < median);
+  const wild = median && FIGURES.findLast((name) => row[name] > factor * median || factor * row[name] < median);
   return wild
     ? {
         column: wild,
         code: 'outlier',
         text: {
-          en: 'It is over twice or under half the neighbouring closes.',
-          fa: 'بیش از دو برابر یا کمتر از نصف قیمت روزهای مجاور است.',
+          en: `It is more than ${factor} times over or under the neighbouring closes.`,
+          fa: `با قیمت روزهای مجاور بیش از ${formatDigits(String(factor), 'fa')} برابر اختلاف دارد.`,
         },
       }
     : undefined;
 }
 
-export function checkHistory(table: ImportedTable<HistoryRow>, today: Day): ImportedTable<HistoryRow> {
-  const medians = neighbourMedians(table.rows);
+export function checkHistory(
+  table: ImportedTable<HistoryRow>,
+  today: Day,
+  settings: Settings,
+): ImportedTable<HistoryRow> {
+  const [medians, factor] = [neighbourMedians(table.rows), BigInt(settings.get(outlierFactor))];
   return siftRepeats(
-    sift(table, (row) => faultOf(row, medians.get(row), today)),
+    sift(table, (row) => faultOf(row, medians.get(row), today, factor)),
     'date',
     ({ metal, date }) => metal + date,
   );

@@ -164,7 +164,7 @@ export function operatorRoutes(api: Api, services: Services): void {
     roles: ['finance'],
     summary: 'Import daily price history',
     columns: historyColumns,
-    check: (table) => checkHistory(table, tehranDay(clock.now())),
+    check: (table) => checkHistory(table, tehranDay(clock.now()), services.settings),
     view: (row) => ({
       ...row,
       open: Number(row.open),

@@ -118,6 +118,9 @@ test('an import reports faulty rows by number, and charts the rest only when acc
     '9 repeated',
     '10 extra_cells',
   ]);
+  await server.setting('prices.outlierFactor', 20);
+  expect((await importing(file)).problems[0]).toMatchObject({ row: 5 });
+  await server.setting('prices.outlierFactor', 2);
   expect(await closes()).toEqual([]);
   await importing(file, '');
   expect(await closes()).toEqual([100, 105, 102]);

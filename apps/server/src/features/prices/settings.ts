@@ -25,6 +25,15 @@ export const maxHourlyMove = setting.percent(
   '10',
   { max: 50 },
 );
+export const outlierFactor = setting.integer(
+  'prices.outlierFactor',
+  {
+    en: 'Most that an imported price may differ from its neighbours (times)',
+    fa: 'بیشترین اختلاف مجاز قیمت واردشده با روزهای مجاور (برابر)',
+  },
+  2,
+  { min: 2, max: 100, money: false },
+);
 export const goldSource = setting.choice(
   'prices.goldSource',
   { en: 'Source of the gold price', fa: 'منبع قیمت طلا' },

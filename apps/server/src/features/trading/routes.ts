@@ -11,17 +11,21 @@ import { orderRequest } from './order-request.ts';
 import { orderSchema, orderView } from './order-view.ts';
 import { placeOrder } from './place-order.ts';
 import { findOrder, listOrders } from './read-orders.ts';
-import { commissionRate, minimumOrder } from './settings.ts';
+import { commissionRate, minimumOrder, slippage } from './settings.ts';
 
 export function routes(api: Api, { db, runner, settings }: Services): void {
   const response = { 200: orderSchema };
 
   api.get(
     '/trading/rules',
-    route('visitor', 'The commission, in parts per million, and the smallest order', {
-      response: { 200: z.object({ commissionPpm: z.int(), minimumGrams: wire.grams }) },
+    route('visitor', 'The commission and the slippage, in parts per million, and the smallest order', {
+      response: { 200: z.object({ commissionPpm: z.int(), slippagePpm: z.int(), minimumGrams: wire.grams }) },
     }),
-    () => ({ commissionPpm: Number(settings.get(commissionRate)), minimumGrams: toGrams(settings.get(minimumOrder)) }),
+    () => ({
+      commissionPpm: Number(settings.get(commissionRate)),
+      slippagePpm: Number(settings.get(slippage)),
+      minimumGrams: toGrams(settings.get(minimumOrder)),
+    }),
   );
 
   api.post(

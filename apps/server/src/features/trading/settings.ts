@@ -7,6 +7,13 @@ export const commissionRate = setting.percent(
   { max: 10 },
 );
 
+export const slippage = setting.percent(
+  'trading.slippagePercent',
+  { en: 'How far the price may move before the app asks again', fa: 'تغییر مجاز قیمت بدون تأیید دوبارهٔ مشتری' },
+  '0.3',
+  { max: 5 },
+);
+
 export const minimumOrder = setting.grams(
   'trading.minimumGrams',
   { en: 'Smallest order', fa: 'حداقل مقدار سفارش' },
