@@ -93,6 +93,8 @@ describe("the phone's own parts", () => {
     await reads('deposit-amount', '10,000,000');
     expect(`${lastPage.headers.get('location')}${await lastPage.text()}`).toContain('goldsilver://deposits/');
 
+    // On a slow machine the first price has gone stale by now.
+    await price(9_000_000, 8_950_000);
     await tap('after-deposit');
     await type({ amount: '1' });
     await confirm(PIN);
