@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from './text';
-import { radius, space, TARGET, useColours } from './theme';
+import { radius, space, TARGET, useLook } from './theme';
 
 interface Props<Value extends string> {
   /** Read out by screen readers. */
@@ -23,7 +23,10 @@ export function Choices<Value extends string>({
   testID,
   chips,
 }: Props<Value>): ReactNode {
-  const { sunken, plate, gold } = useColours();
+  const {
+    colours: { sunken, ink, gold },
+    textScale,
+  } = useLook();
   return (
     <View
       role="radiogroup"
@@ -45,11 +48,11 @@ export function Choices<Value extends string>({
             minWidth: chips ? TARGET : `${90 / Object.keys(options).length}%`,
             minHeight: TARGET,
             justifyContent: 'center',
-            paddingHorizontal: chips ? space.m : space.xs,
+            paddingHorizontal: chips ? space.m : space.xs * textScale ** 2,
             borderRadius: radius.control,
             borderBottomWidth: option === value ? 2 : 0,
             borderColor: gold,
-            backgroundColor: option === value ? plate : sunken,
+            backgroundColor: option === value ? ink : sunken,
             opacity: pressed ? 0.7 : 1,
           })}
         >
@@ -57,7 +60,7 @@ export function Choices<Value extends string>({
             centre
             size={chips ? 'small' : 'body'}
             bold={option === value}
-            colour={option === value ? 'onPlate' : 'ink'}
+            colour={option === value ? 'surface' : 'ink'}
           >
             {text}
           </Text>

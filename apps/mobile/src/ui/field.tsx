@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Inline, Stack } from './layout';
-import { Hint, Text } from './text';
-import { radius, space, typeScale, useColours, useDirection } from './theme';
+import { fontSizeAt, Hint, Text } from './text';
+import { radius, space, useLook } from './theme';
 
 export interface FieldProps extends TextInputProps {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
   hint?: string;
   error?: string;
@@ -15,10 +16,15 @@ export interface FieldProps extends TextInputProps {
   large?: boolean;
 }
 
+/** The width of a bold digit, with a little to spare. */
+const EMS_A_DIGIT = 0.6;
+
 export function Field({ label, hint, error, end, numeric, large, onBlur, style, ...props }: FieldProps): ReactNode {
-  const colours = useColours();
+  const { colours, direction, textScale } = useLook();
   const [focused, setFocused] = useState(false);
-  const direction = useDirection();
+  const [room, setRoom] = useState(Number.POSITIVE_INFINITY);
+  // A figure shrinks as it is typed, so that none of its digits scrolls out of sight.
+  const fitting = numeric && props.value ? room / (props.value.length * EMS_A_DIGIT) : Number.POSITIVE_INFINITY;
   return (
     <Stack gap="xs">
       <Hint aria-hidden>{label}</Hint>
@@ -39,6 +45,8 @@ export function Field({ label, hint, error, end, numeric, large, onBlur, style, 
           inputMode={numeric ? 'numeric' : 'text'}
           placeholderTextColor={colours.outline}
           autoCorrect={false}
+          allowFontScaling={false}
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width - 2 * space.m)}
           {...props}
           {...{ dir: numeric ? 'ltr' : direction, 'aria-invalid': Boolean(error) }}
           onFocus={() => setFocused(true)}
@@ -58,7 +66,7 @@ export function Field({ label, hint, error, end, numeric, large, onBlur, style, 
               outlineWidth: 0,
             },
             {
-              fontSize: typeScale[large ? 'title' : 'body'].fontSize,
+              fontSize: Math.max(13, Math.min(fitting, fontSizeAt(large ? 'title' : 'body', textScale))),
               fontFamily: large ? 'VazirmatnBold' : 'Vazirmatn',
               textAlign: direction === 'rtl' ? 'right' : 'left',
             },

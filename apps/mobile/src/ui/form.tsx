@@ -11,6 +11,8 @@ interface Props<Values extends FieldValues> extends Omit<FieldProps, 'hint'> {
   /** The domain's own reader, which the server uses too. */
   parse?(text: string): Parsed<unknown>;
   hint?: string | ((text: string) => string | undefined);
+  /** Tidies what is typed or pasted, before it is shown. */
+  tidy?(text: string): string;
   optional?: boolean;
   pin?: boolean;
 }
@@ -21,6 +23,7 @@ export function FormField<Values extends FieldValues>({
   name,
   parse,
   hint,
+  tidy,
   optional,
   pin,
   ...props
@@ -39,7 +42,8 @@ export function FormField<Values extends FieldValues>({
       testID={name}
       {...props}
       value={value}
-      onChangeText={field.onChange}
+      ref={field.ref}
+      onChangeText={(text) => field.onChange(tidy?.(text) ?? text)}
       onBlur={field.onBlur}
       hint={typeof hint === 'function' ? hint(value) : hint}
       error={fieldState.error?.message}

@@ -10,7 +10,7 @@ import { Icon } from './icon';
 import { Section, Stack } from './layout';
 import { Row } from './row';
 import { Hint, Text } from './text';
-import { useFormat } from './use-format';
+import { inGroups, useFormat } from './use-format';
 
 /** A label and its text. One whose text is missing is left out. */
 export type Fact = [label: string, text: string | null | undefined | false, testID?: string];
@@ -42,7 +42,7 @@ export function Receipt({ id, createdAt, title, note, tone, facts, children }: P
   const all: Fact[] = [
     ...facts,
     [t`Time`, format.moment(createdAt)],
-    [t`Tracking number`, format.code(trackingNumber(id)), 'tracking-number'],
+    [t`Tracking number`, format.code(inGroups(trackingNumber(id), 5)), 'tracking-number'],
   ];
   const text = [title, ...all.flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []))].join('\n');
   return (

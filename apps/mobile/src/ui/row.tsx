@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable, View } from 'react-native';
 import { type Action, act } from './button';
 import { Icon, type IconName } from './icon';
 import { Inline } from './layout';
-import { Hint, Text } from './text';
-import { space, useColours } from './theme';
+import { Hint, Text, WidthTaken } from './text';
+import { space, useColours, useCrowded } from './theme';
 
 interface Props extends Action {
   label: string;
@@ -23,28 +23,33 @@ export function Row({ label, hint, value, icon, start, selected, toggle, testID,
   const pressable = Boolean(action.to ?? action.onPress);
   const isFact = !pressable && value !== undefined && !start && !icon;
   const mark = selected === undefined ? 'forward' : toggle ? (selected ? 'on' : 'off') : selected ? 'done' : 'circle';
+  const [crowded, markSize] = [useCrowded(), toggle ? 36 : 22];
+  const lead = start ?? (icon && !crowded && <Icon name={icon} colour="goldText" />);
+  const taken = use(WidthTaken) + (lead ? (start ? 64 : 24) + space.m : 0) + (pressable ? markSize + space.m : 0);
   const content = (
     <Inline style={{ minHeight: pressable ? 56 : 48, paddingHorizontal: space.l, paddingVertical: space.s }}>
-      {start ?? (icon && <Icon name={icon} colour="goldText" />)}
-      <View
-        style={{
-          flex: 1,
-          flexDirection: 'row',
-          flexWrap: 'wrap',
-          alignItems: 'center',
-          justifyContent: 'space-between',
-          columnGap: space.m,
-        }}
-      >
-        <View style={{ flexShrink: 1 }}>
-          <Text colour={isFact ? 'muted' : 'ink'}>{label}</Text>
-          {typeof hint === 'string' ? <Hint>{hint}</Hint> : hint}
+      {lead}
+      <WidthTaken value={taken}>
+        <View
+          style={{
+            flex: 1,
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'center',
+            justifyContent: 'space-between',
+            columnGap: space.m,
+          }}
+        >
+          <View style={{ flexShrink: 1 }}>
+            <Text colour={isFact ? 'muted' : 'ink'}>{label}</Text>
+            {typeof hint === 'string' ? <Hint>{hint}</Hint> : hint}
+          </View>
+          <View style={[{ flexShrink: 1 }, !crowded && { marginStart: 'auto', alignItems: 'flex-end' }]}>
+            {typeof value === 'string' ? <Text bold>{value}</Text> : value}
+          </View>
         </View>
-        <View style={{ flexShrink: 1, marginStart: 'auto', alignItems: 'flex-end' }}>
-          {typeof value === 'string' ? <Text bold>{value}</Text> : value}
-        </View>
-      </View>
-      {pressable ? <Icon name={mark} colour={selected ? 'goldText' : 'outline'} size={toggle ? 36 : 22} /> : null}
+      </WidthTaken>
+      {pressable ? <Icon name={mark} colour={selected ? 'goldText' : 'outline'} size={markSize} /> : null}
     </Inline>
   );
   if (!pressable) return <View testID={testID}>{content}</View>;

@@ -5,9 +5,8 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGet, useOnline } from '~/api/hooks';
 import { IconButton } from './button';
-import { Badge } from './figures';
+import { Icon } from './icon';
 import { Inline, Stack } from './layout';
-import { Banner } from './states';
 import { Text } from './text';
 import { space, useColours } from './theme';
 
@@ -31,7 +30,7 @@ export function goBack(): void {
 
 export function Screen({ title, tab, tools, footer, scrolls = true, children }: ScreenProps): ReactNode {
   const { t } = useLingui();
-  const { ground, line } = useColours();
+  const { ground, line, sunken } = useColours();
   const insets = useSafeAreaInsets();
   const [online, focused] = [useOnline(), useIsFocused()];
   const sandbox = useGet('/config').data?.mode === 'sandbox';
@@ -52,20 +51,34 @@ export function Screen({ title, tab, tools, footer, scrolls = true, children }: 
         style={{ minHeight: 60, paddingStart: tab ? space.l : space.xs, paddingEnd: tools ? space.xs : space.l }}
       >
         {tab ? null : <IconButton icon="back" label={t`Back`} onPress={goBack} testID="back" />}
-        <Text fill bold role="heading" size={tab ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
+        <Text fill bold role="heading" size={tab ? 'title' : 'heading'} maxFontSizeMultiplier={1.25}>
           {title}
         </Text>
         {sandbox ? (
-          <View>
-            <Badge tone="waiting" label={t`Sandbox`} />
+          <View style={{ backgroundColor: sunken, borderRadius: space.xs, paddingHorizontal: space.s }}>
+            <Text bold size="caption" colour="goldText" maxFontSizeMultiplier={1}>{t`Sandbox`}</Text>
           </View>
         ) : null}
         {tools}
       </Inline>
       {online ? null : (
-        <View style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
-          <Banner icon="offline" testID="offline">{t`You are offline. These are the last figures that we saw.`}</Banner>
-        </View>
+        <Inline
+          gap="s"
+          testID="offline"
+          style={{
+            backgroundColor: sunken,
+            paddingHorizontal: space.l,
+            paddingVertical: space.s,
+            marginBottom: space.s,
+          }}
+        >
+          <Icon name="offline" size={18} />
+          <Text
+            fill
+            size="caption"
+            maxFontSizeMultiplier={1.4}
+          >{t`You are offline. These are the last figures that we saw.`}</Text>
+        </Inline>
       )}
       {scrolls ? (
         <ScrollView

@@ -42,8 +42,8 @@ export function Sheet({
               paddingBottom: insets.bottom,
             }}
           >
-            <Inline style={{ paddingStart: space.l, padding: space.s }}>
-              <Text fill bold size="heading" role="heading">
+            <Inline style={{ paddingStart: space.l, paddingEnd: space.s, paddingVertical: space.s }}>
+              <Text fill bold size="heading" role="heading" maxFontSizeMultiplier={1.25}>
                 {title}
               </Text>
               <IconButton icon="close" label={t`Close`} onPress={onClose} testID="close-sheet" />

@@ -6,7 +6,7 @@ import { type Tone, toneColours } from './figures';
 import { Icon, type IconName } from './icon';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
-import { radius, space, useColours } from './theme';
+import { radius, space, useColours, useCrowded } from './theme';
 
 export function Banner({
   tone = 'plain',
@@ -23,7 +23,10 @@ export function Banner({
     <Inline
       role={tone === 'bad' ? 'alert' : undefined}
       testID={testID}
-      style={{ backgroundColor: useColours().sunken, borderRadius: radius.control, padding: space.m }}
+      style={[
+        { backgroundColor: useColours().sunken, borderRadius: radius.control, padding: space.m },
+        useCrowded() && { flexDirection: 'column', alignItems: 'flex-start', gap: space.xs },
+      ]}
     >
       <Icon
         name={icon ?? ({ good: 'done', bad: 'warning', waiting: 'clock', plain: 'info' } as const)[tone]}

@@ -109,6 +109,12 @@ export function useColours(): Look['colours'] {
   return useLook().colours;
 }
 
+/** True when large text leaves room for only a few words on a line, so that ornaments and columns must give way. */
+export function useCrowded(): boolean {
+  const { width, textScale } = useLook();
+  return width / textScale <= 260;
+}
+
 export function useIsDark(): boolean {
   return useColours() === dark;
 }

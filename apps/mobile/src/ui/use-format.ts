@@ -26,6 +26,11 @@ export interface Format {
   metal(metal: Metal): string;
 }
 
+/** A long code in groups, which are easier to read aloud and give it places to wrap. */
+export function inGroups(code: string, size: number): string {
+  return code.replace(new RegExp(`(.{${size}})(?=.)`, 'g'), '$1 ');
+}
+
 function formatFor(language: Language, unit: MoneyUnit): Format {
   return {
     language,

@@ -2,10 +2,10 @@ import type { Schemas } from '@goldsilver/client';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { useGet } from '~/api/hooks';
-import { Button, Empty, Loaded, Row, Section, useFormat } from '~/ui';
+import { Button, Empty, inGroups, Loaded, Row, Section, useFormat } from '~/ui';
 
 export function spacedCard({ cardNumberMasked }: Schemas['Card']): string {
-  return cardNumberMasked.replaceAll('*', '•').replace(/(.{4})(?=.)/g, '$1 ');
+  return inGroups(cardNumberMasked.replaceAll('*', '•'), 4);
 }
 
 /** The verified card that money moves through, and the control that chooses it. */

@@ -4,7 +4,7 @@ import { api } from '~/api/client';
 import { useGet, usePages } from '~/api/hooks';
 import { confirm } from '~/features/confirm/confirmation';
 import { TransactionRow } from '~/features/portfolio/transaction-row';
-import { Banner, Button, Empty, goBack, PagedList, Plate, Screen, Text, useFormat, useId } from '~/ui';
+import { Banner, Button, Empty, goBack, inGroups, PagedList, Plate, Screen, Text, useFormat, useId } from '~/ui';
 import { spacedCard } from './card-choice';
 import { CardState } from './card-state';
 
@@ -28,7 +28,7 @@ export function CardScreen(): ReactNode {
           {code(spacedCard(card))}
         </Text>
         <Text size="small" colour="onPlateMuted">
-          {code(card.iban)}
+          {code(inGroups(card.iban, 4))}
         </Text>
       </Plate>
       {card.verified ? null : <CardState state={card.state} />}

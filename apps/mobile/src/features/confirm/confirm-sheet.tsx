@@ -9,7 +9,7 @@ import { queries } from '~/api/client';
 import { useMe, useOnline, useUnlocked } from '~/api/hooks';
 import { newRequestId } from '~/api/request-id';
 import { unlockSigner } from '~/device/biometrics';
-import { Banner, Button, Failure, Hint, PinField, Sheet, Stack, Text, useFormat } from '~/ui';
+import { Banner, Button, Failure, Hint, PinField, Sheet, Stack, Text, useCrowded, useFormat } from '~/ui';
 import { type Confirmation, confirm, useConfirmation } from './confirmation';
 import { forgetPending, resolvePending, sendTracked } from './pending-request';
 
@@ -30,7 +30,7 @@ function ConfirmSheet({
   const { title, sentence, amountRial, warning, needsPin = true, receiptPath } = confirmation;
   const { t } = useLingui();
   const { language } = useFormat();
-  const online = useOnline();
+  const [online, crowded] = [useOnline(), useCrowded()];
   const [pin, setPin] = useState('');
   // Kept while the outcome is unknown, so that trying again cannot do the work twice.
   const unanswered = useRef<string>(undefined);
@@ -125,7 +125,8 @@ function ConfirmSheet({
           {needsPin ? (
             <PinField
               label={t`Your six-digit PIN`}
-              autoFocus={!biometrics}
+              // With large text, the focus would scroll the sentence away before it is read.
+              autoFocus={!biometrics && !crowded}
               value={pin}
               onChangeText={setPin}
               onSubmitEditing={submit}

@@ -54,7 +54,7 @@ export function NewDepositScreen(): ReactNode {
       <AmountField amount={typed} label={t`Amount of money`} autoFocus testID="amount" />
       <Failure error={pay.error} />
       {control}
-      <Hint>{t`Pay with this same card. A payment from another card is not credited.`}</Hint>
+      {card ? <Hint>{t`Pay with this same card. A payment from another card is not credited.`}</Hint> : null}
     </Screen>
   );
 }

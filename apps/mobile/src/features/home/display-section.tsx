@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { api, queries } from '~/api/client';
 import { useUnlocked } from '~/api/hooks';
 import { type Preferences, usePreferences } from '~/state/preferences';
-import { Choices, Padded, Section } from '~/ui';
+import { Choices, Hint, Padded, Section } from '~/ui';
 
 export function Display(): ReactNode {
   const { t } = useLingui();
-  const [{ language, unit, theme }, unlocked] = [usePreferences(), useUnlocked()];
+  const [{ language, unit, theme, textScale }, unlocked] = [usePreferences(), useUnlocked()];
   function setLanguage(next: Preferences['language']): void {
     usePreferences.setState({ language: next });
     void queries.invalidateQueries();
@@ -37,6 +37,14 @@ export function Display(): ReactNode {
           value={theme}
           onChange={(next) => usePreferences.setState({ theme: next })}
           options={{ system: t`Auto`, light: t`Light`, dark: t`Dark` }}
+        />
+        <Hint aria-hidden>{t`Text size`}</Hint>
+        <Choices
+          label={t`Text size`}
+          testID="text-size"
+          value={String(textScale * 100)}
+          onChange={(percent) => usePreferences.setState({ textScale: Number(percent) / 100 })}
+          options={{ '100': t`Normal`, '125': t`Large`, '150': t`Larger`, '200': t`Largest` }}
         />
       </Padded>
     </Section>

@@ -2,44 +2,11 @@ import { metals } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { POLL_MS, useGet, usePortfolio, useUnlocked } from '~/api/hooks';
-import { type NextStep, useNextStep } from '~/features/identity/next-step';
 import { HaltNotice } from '~/features/prices/halt-notice';
 import { PriceSection } from '~/features/prices/price-section';
 import { usePrices } from '~/features/prices/use-quote';
 import { Empty, IconButton, Loaded, Money, Plate, Row, Screen, Section } from '~/ui';
-
-/** From signing in to the first gram, there is always one thing to do next. */
-function useFirstSteps(): NextStep | undefined {
-  const { t } = useLingui();
-  const [step, portfolio] = [useNextStep('verified'), usePortfolio().data];
-  const hasNoMetal = portfolio?.holdings.every(({ grams }) => grams === '0.000') ?? false;
-  const cards = useGet('/cards', { enabled: !step && hasNoMetal }).data?.items;
-  if (step || !hasNoMetal || !cards) return step;
-  const go = (to: string): NextStep['action'] => ({ label: '', to });
-  if (portfolio?.wallet.balanceRial !== '0')
-    return {
-      name: 'buy',
-      icon: 'trade',
-      title: t`Buy your first gram`,
-      text: t`Any amount will do: it need not be a whole gram.`,
-      action: go('/trade'),
-    };
-  if (cards.length === 0)
-    return {
-      name: 'card',
-      icon: 'card',
-      title: t`Add your bank card`,
-      text: t`Deposits and withdrawals use your own card.`,
-      action: go('/cards/new'),
-    };
-  return {
-    name: 'deposit',
-    icon: 'wallet',
-    title: t`Put money in your wallet`,
-    text: t`Then you can buy at any hour.`,
-    action: go('/deposit'),
-  };
-}
+import { useFirstSteps } from './first-steps';
 
 export function HomeScreen(): ReactNode {
   const { t } = useLingui();

@@ -1,4 +1,5 @@
 import { parseCode, parsePhone } from '@goldsilver/domain/identifiers';
+import { toLatinDigits } from '@goldsilver/domain/typing';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +9,11 @@ import { useGet, useSave } from '~/api/hooks';
 import { usePreferences } from '~/state/preferences';
 import { useSession } from '~/state/session';
 import { Banner, Button, Failure, FormField, Screen, Text, useFormat } from '~/ui';
+
+/** People often copy the whole SMS, of which only the code is wanted. */
+function codeWithin(text: string): string {
+  return (text.length > 6 && /\b\d{6}\b/.exec(toLatinDigits(text))?.[0]) || text;
+}
 
 function CodeStep({
   phone,
@@ -49,6 +55,7 @@ function CodeStep({
         name="code"
         label={t`Code`}
         parse={parseCode}
+        tidy={codeWithin}
         numeric
         large
         autoFocus

@@ -4,7 +4,20 @@ import { type ReactNode, useState } from 'react';
 import { Pressable } from 'react-native';
 import { POLL_MS, usePages, useUnlocked } from '~/api/hooks';
 import { HaltNotice } from '~/features/prices/halt-notice';
-import { Badge, Button, Choices, Empty, IconButton, Inline, Loaded, Money, Screen, Stack, Text } from '~/ui';
+import {
+  Badge,
+  Button,
+  Choices,
+  Empty,
+  IconButton,
+  Inline,
+  Loaded,
+  Money,
+  Screen,
+  Stack,
+  Text,
+  useCrowded,
+} from '~/ui';
 import { CartButton } from './cart-button';
 import { type Product, ProductPicture } from './product-picture';
 
@@ -12,6 +25,7 @@ export function StoreScreen(): ReactNode {
   const { t } = useLingui();
   const [kind, setKind] = useState<Product['kind'] | 'all'>('all');
   const pages = usePages('/products', { query: { kind: kind === 'all' ? undefined : kind }, refetchInterval: POLL_MS });
+  const width = useCrowded() ? '100%' : '48%';
   const products = pages.data?.pages.flatMap(({ items }) => items) ?? [];
   const orders = useUnlocked() && (
     <IconButton icon="truck" label={t`My store orders`} to="/store-orders" testID="open-store-orders" />
@@ -51,7 +65,7 @@ export function StoreScreen(): ReactNode {
                   role="button"
                   onPress={() => router.push(`/products/${product.id}`)}
                   testID="product"
-                  style={({ pressed }) => ({ width: '48%', opacity: pressed ? 0.7 : 1 })}
+                  style={({ pressed }) => ({ width, opacity: pressed ? 0.7 : 1 })}
                 >
                   <Stack gap="xs">
                     <ProductPicture product={product} />

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useOnline } from '~/api/hooks';
 import { confirm } from '~/features/confirm/confirmation';
+import { useFirstSteps } from '~/features/home/first-steps';
 import { useNextStep } from '~/features/identity/next-step';
 import { useMetalTitles, useQuote } from '~/features/prices/use-quote';
 import { AmountField, Banner, Button, Choices, Facts, IconButton, Screen, Stack, useFormat } from '~/ui';
@@ -33,9 +34,11 @@ export function TradeScreen(): ReactNode {
   const [unit, other] = (
     amount.kind === 'grams' ? (['gram', format.unit] as const) : ([format.unit, 'gram'] as const)
   ).map((name) => unitNames[name][format.language]);
+  const firstStep = useFirstSteps();
+  const action = (step ?? (side === 'buy' && free === 0n && firstStep?.name !== 'buy' ? firstStep : undefined))?.action;
   const footer =
-    step?.action && online ? (
-      <Button {...step.action} testID="next-step" />
+    action && online ? (
+      <Button {...action} testID="next-step" />
     ) : (
       <Button
         label={side === 'buy' ? t`Confirm purchase` : t`Confirm sale`}
@@ -144,7 +147,7 @@ export function TradeScreen(): ReactNode {
       {price?.marketClosed ? (
         <Banner>{t`The wholesale market is shut, so the gap between buy and sell is wider than usual.`}</Banner>
       ) : null}
-      {side === 'buy' && !step && (objection || free === 0n) ? (
+      {side === 'buy' && !step && !action && (objection || free === 0n) ? (
         <Button kind="quiet" label={t`Deposit`} to="/deposit" testID="trade-deposit" />
       ) : null}
     </Screen>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { api } from '~/api/client';
 import { POLL_MS, useGet } from '~/api/hooks';
 import { CancelButton } from '~/features/confirm/cancel-button';
-import { Loaded, Receipt, Screen, Timeline, useFormat, useId } from '~/ui';
+import { inGroups, Loaded, Receipt, Screen, Timeline, useFormat, useId } from '~/ui';
 import { useWithdrawalWords } from './withdrawal-words';
 
 export function WithdrawalScreen(): ReactNode {
@@ -27,7 +27,7 @@ export function WithdrawalScreen(): ReactNode {
             facts={[
               [t`Amount of money`, format.money(row.amountRial)],
               [t`Paya cycle`, format.moment(row.cycleAt), 'cycle'],
-              [t`Sheba`, format.code(row.iban)],
+              [t`Sheba`, format.code(inGroups(row.iban, 4))],
             ]}
           >
             {row.state === 'cancelled' ? null : (
