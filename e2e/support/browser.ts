@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { photo } from '../../apps/server/test/people.ts';
 
 /** Puts a value where the app or console keeps it, unless the page has since stored its own. */
 export async function store(page: Page, name: string, state: object): Promise<void> {
@@ -26,6 +27,15 @@ export async function confirm(page: Page, pin: string, button = 'review'): Promi
   await tap(page, button);
   await type(page, { 'confirm-pin': pin });
   await tap(page, 'confirm-submit');
+}
+
+/** Gives an identity form its two photos. */
+export async function addPhotos(page: Page): Promise<void> {
+  for (const kind of ['idCard', 'selfie']) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, `${kind}-library`)]);
+    await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await photo() });
+    await see(page, `${kind}-preview`).waitFor();
+  }
 }
 
 /** Opens a console action, fills its dialog by field name, and waits for the server to agree. */

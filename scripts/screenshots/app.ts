@@ -1,47 +1,50 @@
+import { appWalks } from '../../e2e/support/app-tour.ts';
 import { store } from '../../e2e/support/browser.ts';
-import { prepareTour } from '../../e2e/support/tour.ts';
-import { openAlbum, type Shoot, visit } from './album.ts';
+import { layoutFaults } from '../../e2e/support/layout-faults.ts';
+import { openAlbum, type Shoot } from './album.ts';
 
+/** `large` is 200% text, and `rich` has thirteen-digit totals. A walk's name, as in `fa-light-390-newcomer`, takes it alone. */
 export const appLooks = [
   'fa-light-390',
   'en-dark-390',
-  'fa-dark-320-large',
-  'en-light-320-rich',
-  'fa-light-390-offline',
+  'fa-dark-320-rich',
+  'fa-light-320-large-rich',
+  'en-light-320-large-rich',
 ];
 
-/** A phone's text setting scales type but not layout, which a browser's zoom does not imitate. */
-function doubleText(): void {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir][style*="font-size"]')];
-  for (const { style, role, parentElement } of texts) {
-    const factor =
-      parentElement?.role === 'tab' ? 1.1 : role === 'heading' || Number.parseFloat(style.fontSize) > 30 ? 1.4 : 2;
-    for (const property of ['fontSize', 'lineHeight'] as const)
-      style[property] = `${Number.parseFloat(style[property]) * factor}px`;
-  }
+const SETTLE_MS = 400;
+const MOST_FOLDS = 4;
+
+/** Scrolls the topmost screen or sheet by nearly its height. False when it is at its end. */
+function scrollOn(): boolean {
+  const within = document.querySelector('[data-testid="sheet"]') ?? document;
+  const scroller = [...within.querySelectorAll('div')].find(
+    (div) => getComputedStyle(div).overflowY === 'auto' && div.scrollHeight - div.scrollTop - div.clientHeight > 24,
+  );
+  if (scroller) scroller.scrollTop += scroller.clientHeight - 24;
+  return Boolean(scroller);
 }
 
 export async function photographApp({ look, language, colorScheme, browser, server }: Shoot): Promise<void> {
-  const { trader, screens } = await prepareTour(server, look.includes('rich') ? 1_000 : 1);
-  const page = await browser.newPage({
-    colorScheme,
-    viewport: { width: look.includes('320') ? 320 : 390, height: 800 },
-  });
-  await store(page, 'preferences', { language });
-  await store(page, 'session', { token: trader.token });
-  await store(page, 'cart', { items: { [screens.at(-1)?.split('/')[1] ?? '']: 1 } });
-  if (look.includes('offline')) {
-    await page.goto(`${server.url}/app/`);
-    await page.waitForFunction(
-      () => navigator.serviceWorker.controller && localStorage.REACT_QUERY_OFFLINE_CACHE?.includes('/portfolio'),
-    );
-    await page.context().setOffline(true);
+  const narrow = look.includes('320');
+  const album = narrow ? openAlbum(look, 18, 6) : openAlbum(look, 10, 5);
+  const named = Object.entries(appWalks).filter(([name]) => look.includes(name));
+  for (const [, walk] of named.length > 0 ? named : Object.entries(appWalks)) {
+    const page = await browser.newPage({
+      colorScheme,
+      serviceWorkers: 'block',
+      viewport: narrow ? { width: 320, height: 640 } : { width: 390, height: 800 },
+    });
+    await store(page, 'preferences', { language, textScale: look.includes('large') ? 2 : 1 });
+    async function stop(name: string): Promise<void> {
+      await page.waitForTimeout(SETTLE_MS);
+      for (const fault of await page.evaluate(layoutFaults)) console.warn(`${look}, ${name}: ${fault}`);
+      await album.add(page, name);
+      for (let fold = 2; fold <= MOST_FOLDS && (await page.evaluate(scrollOn)); fold++)
+        await album.add(page, `${name}-${fold}`);
+    }
+    await walk({ page, server, scale: look.includes('rich') ? 1_000 : 1, stop });
+    await page.close();
   }
-  const album = openAlbum(look, 10, 5);
-  for (const screen of screens) {
-    await visit(page, `${server.url}/app/${screen}`);
-    if (look.includes('large')) await page.evaluate(doubleText);
-    await album.add(page, screen);
-  }
-  await Promise.all([album.close(), page.close()]);
+  await album.close();
 }
