@@ -40,5 +40,10 @@ test('figures are spelt as the API says', () => {
     '0.00',
     null,
   ]);
-  expect([worstPrice('buy', 9_000_000n), worstPrice('sell', 9_000_000n)]).toEqual([9_027_000n, 8_973_000n]);
+});
+
+test('the worst price is the shown one, moved against the customer by the slippage', () => {
+  expect(worstPrice('buy', 9_000_000n, 3_000n)).toBe(9_027_000n);
+  expect(worstPrice('sell', 9_000_000n, 10_000n)).toBe(8_910_000n);
+  expect(worstPrice('buy', 9_000_000n, 0n)).toBe(9_000_000n);
 });

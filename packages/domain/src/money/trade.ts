@@ -28,9 +28,6 @@ export interface TradeFigures {
   totalRial: Rial;
 }
 
-/** How far past the shown price the app lets a market order fill. */
-const SLIPPAGE_PPM: Ppm = 3_000n;
-
 /** Value and commission are each rounded once, from the unrounded product. */
 export function priceTrade(milligrams: Milligrams, { side, price, commissionPpm }: TradeTerms): TradeFigures {
   const valueRial = worth(milligrams, price);
@@ -58,8 +55,9 @@ export function isWithin(side: Side, price: PricePerGram, bound: PricePerGram): 
   return side === 'buy' ? price <= bound : price >= bound;
 }
 
-export function worstPrice(side: Side, shown: PricePerGram): PricePerGram {
-  const slippage = (shown * SLIPPAGE_PPM) / MILLION;
+/** How far past the shown price a market order may fill. */
+export function worstPrice(side: Side, shown: PricePerGram, slippagePpm: Ppm): PricePerGram {
+  const slippage = (shown * slippagePpm) / MILLION;
   return side === 'buy' ? shown + slippage : shown - slippage;
 }
 

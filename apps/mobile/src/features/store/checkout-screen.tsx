@@ -2,7 +2,7 @@ import { fromGrams, metals, sum, toGrams, worstPrice } from '@goldsilver/domain/
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { api } from '~/api/client';
-import { useOnline, usePortfolio } from '~/api/hooks';
+import { POLL_MS, useGet, useOnline, usePortfolio } from '~/api/hooks';
 import { useAddress } from '~/features/addresses/use-address';
 import { confirm } from '~/features/confirm/confirmation';
 import { HoldNotice } from '~/features/identity/hold-notice';
@@ -22,6 +22,7 @@ export function CheckoutScreen(): ReactNode {
     useCartLines().data ?? [],
   ];
   const [payWith, setPayWith] = useState<'wallet' | 'metal'>('wallet');
+  const rules = useGet('/trading/rules', { refetchInterval: POLL_MS }).data;
   const total = totalOf(lines);
   const weights = metals
     .map((metal) => ({
@@ -45,12 +46,14 @@ export function CheckoutScreen(): ReactNode {
 
   const review = (): void =>
     address.withAddress((to) => {
+      if (!rules) return;
       const [cost, city] = [costs[payWith], to.city];
       // The same tolerance as a market order. Past it nothing is bought, and the screen shows the new total.
+      const most = (shown: bigint): bigint => worstPrice('buy', shown, BigInt(rules.slippagePpm));
       const bound =
         payWith === 'wallet'
-          ? { maxTotalRial: String(worstPrice('buy', total)) }
-          : { maxGrams: toGrams(worstPrice('buy', sum(weights.map(({ milligrams }) => milligrams)))) };
+          ? { maxTotalRial: String(most(total)) }
+          : { maxGrams: toGrams(most(sum(weights.map(({ milligrams }) => milligrams)))) };
       confirm({
         title: t`Check out`,
         sentence: t`You pay ${cost}, and we send your order to ${city}.`,
@@ -74,7 +77,9 @@ export function CheckoutScreen(): ReactNode {
   return (
     <Screen
       title={t`Check out`}
-      footer={<Button label={t`Pay`} disabled={!online || short !== false} onPress={review} testID="review" />}
+      footer={
+        <Button label={t`Pay`} disabled={!online || !rules || short !== false} onPress={review} testID="review" />
+      }
     >
       <HoldNotice />
       <Section title={t`How to pay`}>

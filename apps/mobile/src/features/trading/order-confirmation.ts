@@ -30,7 +30,7 @@ export function orderConfirmation(draft: Draft, format: Format, onDone: () => vo
   const { metal, terms, type, amountRial } = draft;
   const size = amountRial ? { amountRial: String(amountRial) } : { grams: toGrams(draft.milligrams) };
   const bound = {
-    market: { worstPrice: Number(worstPrice(terms.side, terms.price)) },
+    market: { worstPrice: Number(worstPrice(terms.side, terms.price, draft.slippagePpm)) },
     limit: { limitPrice: Number(terms.price) },
     stop: { stopPrice: Number(terms.price) },
   }[type];

@@ -3,6 +3,7 @@ import {
   type Metal,
   meetsMinimum,
   milligramsFor,
+  type Ppm,
   priceTrade,
   type Side,
   type TradeFigures,
@@ -22,6 +23,7 @@ export interface Draft {
   metal: Metal;
   terms: TradeTerms;
   type: OrderType;
+  slippagePpm: Ppm;
   /** Set when the amount was given in money. */
   amountRial?: bigint;
   milligrams: bigint;
@@ -57,8 +59,15 @@ export function useOrderForm(metal: Metal, side: Side, type: OrderType): OrderFo
   const price = type === 'market' ? quote && BigInt(quote[side]) : ownPrice.value;
   const terms = rules && price ? { side, price, commissionPpm: BigInt(rules.commissionPpm) } : undefined;
   const draft =
-    terms && amount.value
-      ? sizeOrder({ metal, terms, type, milligrams: amount.value, amountRial: inMoney ? amount.value : undefined })
+    rules && terms && amount.value
+      ? sizeOrder({
+          metal,
+          terms,
+          type,
+          slippagePpm: BigInt(rules.slippagePpm),
+          milligrams: amount.value,
+          amountRial: inMoney ? amount.value : undefined,
+        })
       : undefined;
   const free = portfolio && (side === 'buy' ? freeRial(portfolio) : freeGrams(portfolio, metal));
 
