@@ -1,34 +1,44 @@
 // FlashList runs in a browser too, but there it renders several times for each row, and under another screen, where
 // every row measures nothing, it draws them all and loses its place.
 import { type Range, useVirtualizer } from '@tanstack/react-virtual';
-import { memo, type ReactNode, useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  Fragment,
+  memo,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import type { ListProps } from './list';
 
 type Item = { id: string };
 
 const USUAL_HEIGHT = 97;
-const CELLS = 24;
-const FEWEST_OFF_SCREEN = 8;
+/** Rows come in blocks, so that React has nothing to do on most frames. */
+const BLOCK_ROWS = 8;
+const FEWEST_BLOCKS = 5;
 const ROWS_BEFORE_END = 25;
 
 const scrollerStyle = { flex: '1 1 0', overflowY: 'auto', contain: 'strict', willChange: 'scroll-position' } as const;
 
-/** The same number each time, so that the row that leaves hands its elements to the row that comes. */
-function rowsAround({ startIndex, endIndex, count }: Range): number[] {
-  const length = Math.min(count, Math.max(CELLS, endIndex - startIndex + FEWEST_OFF_SCREEN));
+/** The same number each time, so that the block that leaves hands its elements to the block that comes. */
+function blocksAround({ startIndex, endIndex, count }: Range): number[] {
+  const length = Math.min(count, Math.max(FEWEST_BLOCKS, endIndex - startIndex + 3));
   const first = Math.max(0, Math.min(count - length, Math.ceil((startIndex + endIndex - length) / 2)));
-  return Array.from({ length }, (_row, offset) => first + offset);
+  return Array.from({ length }, (_block, offset) => first + offset);
 }
 
-interface CellProps extends Pick<ListProps<Item>, 'renderItem'> {
-  item: Item;
+interface BlockProps extends Pick<ListProps<Item>, 'items' | 'renderItem'> {
   index: number;
   top: number;
   onHeight(index: number, height: number): void;
 }
 
-const Cell = memo(function Cell({ item, index, top, renderItem, onHeight }: CellProps): ReactNode {
+const Block = memo(function Block({ items, index, top, renderItem, onHeight }: BlockProps): ReactNode {
   const element = useRef<HTMLDivElement>(null);
   const measure = useEffectEvent(() => {
     const height = element.current?.offsetHeight;
@@ -40,35 +50,39 @@ const Cell = memo(function Cell({ item, index, top, renderItem, onHeight }: Cell
     if (element.current) observer.observe(element.current);
     return () => observer.disconnect();
   }, []);
+  const first = index * BLOCK_ROWS;
   return (
     <div ref={element} style={{ position: 'absolute', top, width: '100%', contain: 'layout' }}>
-      {renderItem(item, index)}
+      {items.slice(first, first + BLOCK_ROWS).map((item, place) => (
+        <Fragment key={place}>{renderItem(item, first + place)}</Fragment>
+      ))}
     </div>
   );
 });
 
 export default function BrowserList(props: ListProps<Item>): ReactNode {
-  const { items } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const list = useVirtualizer({
-    count: items.length,
+    count: Math.ceil(props.items.length / BLOCK_ROWS),
     getScrollElement: () => scroller.current,
-    getItemKey: useCallback((index: number) => items[index]?.id ?? index, [items]),
-    estimateSize: () => USUAL_HEIGHT,
-    rangeExtractor: rowsAround,
+    estimateSize: () => BLOCK_ROWS * USUAL_HEIGHT,
+    rangeExtractor: blocksAround,
     scrollMargin: headerHeight,
+    useFlushSync: false,
   });
-  const rows = list.getVirtualItems();
+  // A new block is off screen, so React can draw it a little at a time, between frames.
+  const [items, blocks] = [useDeferredValue(props.items), useDeferredValue(list.getVirtualItems())];
 
-  // Cells keep their order while the list moves. At rest they go back into reading order, for Tab and screen readers.
-  const first = rows[0]?.index ?? 0;
+  // Blocks keep their order while the list moves. At rest they go back into reading order, for Tab and screen readers.
+  const first = blocks[0]?.index ?? 0;
   const [firstAtRest, setFirstAtRest] = useState(0);
   if (!list.isScrolling && firstAtRest !== first) setFirstAtRest(first);
-  const turn = (firstAtRest - first) % rows.length;
+  const turn = (firstAtRest - first) % blocks.length;
 
   const onNearEnd = useEffectEvent(props.onNearEnd);
-  const nearEndOf = rows.some(({ index }) => index >= items.length - ROWS_BEFORE_END) ? items : undefined;
+  const isNearEnd = blocks.some(({ index }) => (index + 1) * BLOCK_ROWS > items.length - ROWS_BEFORE_END);
+  const nearEndOf = isNearEnd ? items : undefined;
   useEffect(() => {
     if (nearEndOf) onNearEnd();
   }, [nearEndOf]);
@@ -79,10 +93,10 @@ export default function BrowserList(props: ListProps<Item>): ReactNode {
       <View style={props.contentStyle}>
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{props.header}</View>
         <div style={{ position: 'relative', height: list.getTotalSize() }}>
-          {[...rows.slice(turn), ...rows.slice(0, turn)].map(({ index, start }) => (
-            <Cell
-              key={index % rows.length}
-              item={items[index] as Item}
+          {[...blocks.slice(turn), ...blocks.slice(0, turn)].map(({ index, start }) => (
+            <Block
+              key={index % blocks.length}
+              items={items}
               index={index}
               top={start - headerHeight}
               renderItem={props.renderItem}
