@@ -1,6 +1,9 @@
 import { formatDigits } from '@goldsilver/domain/format';
+import { shebaOf } from '@goldsilver/domain/identifiers';
 import { newPhone } from '../apps/server/test/people.ts';
 import { expect, see, tap, test, type } from './support/fixtures.ts';
+
+const CARD = '6037991234567893';
 
 // What a small phone has left when its keyboard is open.
 test.use({ serviceWorkers: 'block', viewport: { width: 320, height: 300 } });
@@ -17,7 +20,7 @@ test('signing in keeps a wrong code to mend, and takes a whole pasted SMS', asyn
   const wrong = code === '111111' ? '222222' : '111111';
   await type(page, { code: wrong });
   await tap(page, 'submit');
-  await expect(see(page, 'failure')).toBeVisible();
+  await expect(see(page, 'failure')).toBeInViewport({ ratio: 1 });
   await expect(see(page, 'code')).toHaveValue(wrong);
   await type(page, { code: `کد ورود شما: ${formatDigits(code, 'fa')} تا ۲ دقیقه معتبر است. لغو۱۱` });
   await expect(see(page, 'code')).toHaveValue(code);
@@ -44,4 +47,86 @@ test('the text size can be doubled', async ({ page, openApp, say }) => {
   await openApp('/more');
   await tap(page, 'text-size-200');
   await expect(page.getByText(say('Bank cards', 'کارت‌های بانکی'))).toHaveCSS('font-size', '34px');
+});
+
+test('asking for the code again says so, and a refusal keeps the step', async ({ page, openApp, server }) => {
+  await openApp('/sign-in');
+  await type(page, { phone: newPhone() });
+  await tap(page, 'submit');
+  await type(page, { code: '123' });
+  await tap(page, 'resend');
+  await expect(see(page, 'code-resent')).toBeInViewport();
+  await expect(see(page, 'code')).toHaveValue('');
+  await type(page, { code: '456' });
+  await page.route(`${server.url}/auth/otp`, (route) => route.abort());
+  await tap(page, 'resend');
+  await expect(see(page, 'failure')).toBeInViewport();
+  await expect(see(page, 'code-resent')).toBeHidden();
+  await expect(see(page, 'code')).toHaveValue('456');
+});
+
+test("the server's refusal comes into sight at large text", async ({ page, openApp, server }) => {
+  await openApp('/more', await server.trader());
+  await tap(page, 'text-size-200');
+  await openApp('/cards/new');
+  await type(page, { cardNumber: CARD, iban: shebaOf('0170000000000009990001') });
+  await see(page, 'cardNumber').click();
+  await tap(page, 'submit');
+  await expect(see(page, 'failure')).toBeInViewport({ ratio: 0.8 });
+});
+
+test('money is set in thousands as it is typed, and mended in the middle', async ({ page, openApp, server, say }) => {
+  await openApp('/deposit', await server.trader());
+  const amount = see(page, 'amount');
+  await amount.pressSequentially('50000000');
+  await expect(amount).toHaveValue(say.figure('50000000'));
+  await amount.press('Backspace');
+  await expect(amount).toHaveValue(say.figure('5000000'));
+  for (const key of ['Home', 'Delete', '1', '2', '3', '4', 'Backspace']) await amount.press(key);
+  await expect(amount).toHaveValue(say.figure('123000000'));
+  await type(page, { amount: '1500,00' });
+  await expect(see(page, 'amount-hint')).toHaveText(say('one hundred fifty toman', 'صد و پنجاه تومان'));
+  await type(page, { amount: '1.500' });
+  await expect(see(page, 'amount-error')).toBeVisible();
+});
+
+test('Home waits with a card under review, then leads to a deposit', async ({ page, openApp, server, say }) => {
+  const trader = await server.trader();
+  await trader.delete(`/cards/${trader.cardId}`);
+  const card = await trader.post('/cards', { cardNumber: CARD, iban: shebaOf('0170000000000009990002') });
+  await openApp('/', trader);
+  await expect(see(page, 'step-card-review')).toContainText(say('Step 3 of 5', 'گام ۳ از ۵'));
+  await (await server.operator()).post(`/operator/cards/${card.id}/verify`);
+  await page.reload();
+  await tap(page, 'step-deposit');
+  await expect(page).toHaveURL(/\/deposit$/);
+});
+
+test('a visitor changes the language from Home', async ({ page, openApp, say }) => {
+  await openApp('/');
+  await tap(page, 'switch-language');
+  await expect(page.locator('html')).toHaveAttribute('lang', say('fa', 'en'));
+});
+
+test('a chat message runs in its own direction', async ({ page, openApp, server }) => {
+  await openApp('/support', await server.trader());
+  for (const [text, direction] of Object.entries({ '۲ گرم خریدم.': 'rtl', '2 grams, please.': 'ltr' })) {
+    await type(page, { 'chat-text': text });
+    await expect(see(page, 'chat-text')).toHaveCSS('direction', direction);
+    await tap(page, 'send');
+    await expect(see(page, 'message').getByText(text)).toHaveCSS('direction', direction);
+    await expect(see(page, 'chat-text')).toHaveValue('');
+  }
+});
+
+test("a market order allows the operator's slippage", async ({ page, openApp, server, say }) => {
+  await server.setting('trading.slippagePercent', '1');
+  const trader = await server.trader({ rial: '10000000' });
+  await openApp('/trade', trader);
+  await type(page, { amount: '1' });
+  await tap(page, 'review');
+  await server.price(9_080_000, 9_030_000);
+  await type(page, { 'confirm-pin': trader.pin });
+  await tap(page, 'confirm-submit');
+  await expect(see(page, 'receipt-total')).toContainText(say.rials(9_125_400));
 });

@@ -42,6 +42,8 @@ async function newcomer(walk: Walk): Promise<void> {
   await type(page, { phone });
   await tap(page, 'submit');
   await at('sandbox-code', 'code');
+  await tap(page, 'resend');
+  await at('code-resent', 'code-resent');
   await type(page, { code: (await server.visitor.get(`/sandbox/sms/${phone}`)).code });
   await tap(page, 'submit');
   await at('accept-terms', 'accept-terms');
@@ -110,13 +112,13 @@ async function troubles(walk: Walk): Promise<void> {
   const [{ page, server }, { open, at }] = [walk, guide(walk)];
   await server.visitor.post('/sandbox/prices/resume');
   await store(page, 'session', { token: (await server.trader({ rial: '900000000', gold: '2' })).token });
-  const data = new RegExp(`^${server.url}/(portfolio|products|transactions|plans)`);
+  const data = new RegExp(`^${server.url}/(portfolio|products|transactions|plans|alerts|support/messages)`);
   for (const [state, answer] of [
     ['loading', () => undefined],
     ['load-error', (route) => route.abort()],
   ] as [string, Parameters<Page['route']>[1]][]) {
     await page.route(data, answer);
-    for (const screen of ['portfolio', 'store', 'history']) {
+    for (const screen of ['portfolio', 'store', 'history', 'plans', 'alerts', 'support']) {
       await open(screen);
       await at(state, `${state}-${screen}`);
     }

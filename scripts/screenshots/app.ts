@@ -6,10 +6,10 @@ import { openAlbum, type Shoot } from './album.ts';
 /** `large` is 200% text, and `rich` has thirteen-digit totals. A walk's name, as in `fa-light-390-newcomer`, takes it alone. */
 export const appLooks = [
   'fa-light-390',
-  'en-dark-390',
+  'en-light-390',
   'fa-dark-320-rich',
   'fa-light-320-large-rich',
-  'en-light-320-large-rich',
+  'en-dark-320-large-rich',
 ];
 
 const SETTLE_MS = 400;

@@ -2,6 +2,8 @@ import { gramsFigure, moneyFigure, tomanInWords, unitNames } from '@goldsilver/d
 import { parseGrams, parseRial, parseToman } from '@goldsilver/domain/typing';
 import { type ReactNode, useState } from 'react';
 import { Field, type FieldProps } from './field';
+import { groupTyped, ungrouped } from './group-typed';
+import { keepCaret } from './keep-caret';
 import { useFormat } from './use-format';
 
 export interface Amount {
@@ -34,7 +36,9 @@ export function useAmount(kind: Amount['kind']): Amount {
       type(
         value === undefined
           ? ''
-          : (kind === 'grams' ? gramsFigure(value, language) : moneyFigure(value, language, unit)).replace(/[,٬]/g, ''),
+          : kind === 'grams'
+            ? ungrouped(gramsFigure(value, language))
+            : moneyFigure(value, language, unit),
       ),
   };
 }
@@ -51,7 +55,8 @@ export function AmountField({ amount, error, hint, ...props }: FieldProps & { am
       end={unitNames[isMoney ? unit : 'gram'][language]}
       {...props}
       value={amount.text}
-      onChangeText={amount.type}
+      onChange={isMoney ? keepCaret : undefined}
+      onChangeText={(text) => amount.type(isMoney ? groupTyped(amount.text, text, language) : text)}
       hint={isMoney && amount.value ? tomanInWords(amount.value, language) : hint}
       error={amount.error ?? error}
     />

@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Inline, Stack } from './layout';
+import { directionOf } from './own-words';
 import { fontSizeAt, Hint, Text } from './text';
 import { radius, space, useLook } from './theme';
 
@@ -20,7 +21,8 @@ export interface FieldProps extends TextInputProps {
 const EMS_A_DIGIT = 0.6;
 
 export function Field({ label, hint, error, end, numeric, large, onBlur, style, ...props }: FieldProps): ReactNode {
-  const { colours, direction, textScale } = useLook();
+  const { colours, direction: ofApp, textScale } = useLook();
+  const direction = (!numeric && directionOf(props.value ?? '')) || ofApp;
   const [focused, setFocused] = useState(false);
   const [room, setRoom] = useState(Number.POSITIVE_INFINITY);
   // A figure shrinks as it is typed, so that none of its digits scrolls out of sight.

@@ -17,6 +17,7 @@ import clock from 'lucide-react-native/icons/clock';
 import card from 'lucide-react-native/icons/credit-card';
 import document from 'lucide-react-native/icons/file-text';
 import fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import globe from 'lucide-react-native/icons/globe';
 import home from 'lucide-react-native/icons/house';
 import id from 'lucide-react-native/icons/id-card';
 import picture from 'lucide-react-native/icons/image';
@@ -67,6 +68,7 @@ export const icons = {
   fingerprint,
   forward,
   freeze,
+  globe,
   history,
   home,
   id,

@@ -31,12 +31,28 @@ interface Props {
   title: string;
   note?: string | null | false;
   tone: Tone;
+  /** The amount or weight that the receipt is for: a figure, a space and its unit. */
+  headline: Fact;
   facts: Fact[];
   children?: ReactNode;
 }
 
+function Headline({ fact: [label, text, testID] }: { fact: Fact }): ReactNode {
+  if (!text) return null;
+  const [figure, ...unit] = text.split(' ');
+  return (
+    <View testID={testID ?? 'receipt-amount'}>
+      <Hint centre>{label}</Hint>
+      <Text centre bold size="figure">
+        {figure}
+        <Text colour="muted">{` ${unit.join(' ')}`}</Text>
+      </Text>
+    </View>
+  );
+}
+
 /** What became of a request, sealed, with the number to quote to support. */
-export function Receipt({ id, createdAt, title, note, tone, facts, children }: Props): ReactNode {
+export function Receipt({ id, createdAt, title, note, tone, headline, facts, children }: Props): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const all: Fact[] = [
@@ -44,7 +60,9 @@ export function Receipt({ id, createdAt, title, note, tone, facts, children }: P
     [t`Time`, format.moment(createdAt)],
     [t`Tracking number`, format.code(inGroups(trackingNumber(id), 5)), 'tracking-number'],
   ];
-  const text = [title, ...all.flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []))].join('\n');
+  const text = [title, ...[headline, ...all].flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []))].join(
+    '\n',
+  );
   return (
     <>
       <Stack gap="s">
@@ -66,26 +84,10 @@ export function Receipt({ id, createdAt, title, note, tone, facts, children }: P
           </Hint>
         ) : null}
       </Stack>
+      <Headline fact={headline} />
       {children}
       <Facts facts={all} />
       <Button kind="quiet" icon="share" label={t`Share the receipt`} onPress={() => shareText(text)} testID="share" />
     </>
-  );
-}
-
-/** Steps in order. Those with a time have happened. */
-export function Timeline({ steps }: { steps: [label: string, at: string | null | undefined][] }): ReactNode {
-  const { moment } = useFormat();
-  return (
-    <Section testID="timeline">
-      {steps.map(([label, at]) => (
-        <Row
-          key={label}
-          label={label}
-          hint={at ? moment(at) : undefined}
-          start={<Icon name={at ? 'done' : 'circle'} colour={at ? 'gain' : 'outline'} />}
-        />
-      ))}
-    </Section>
   );
 }

@@ -1,16 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGet, useOnline } from '~/api/hooks';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Inline, Stack } from './layout';
+import { Scroller } from './scroller';
 import { Text } from './text';
 import { space, useColours } from './theme';
 
-export interface ScreenProps {
+interface ScreenProps {
   title: string;
   /** A tab has no way back, and its bar is below it. */
   tab?: boolean;
@@ -80,17 +81,7 @@ export function Screen({ title, tab, tools, footer, scrolls = true, children }: 
           >{t`You are offline. These are the last figures that we saw.`}</Text>
         </Inline>
       )}
-      {scrolls ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ padding: space.l, paddingTop: space.xs, gap: space.l }}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={{ flex: 1 }}>{children}</View>
-      )}
+      {scrolls ? <Scroller tabIndex={0}>{children}</Scroller> : <View style={{ flex: 1 }}>{children}</View>}
       {footer ? (
         <Stack
           gap="s"

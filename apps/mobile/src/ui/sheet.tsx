@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Directed, Inline } from './layout';
+import { Scroller } from './scroller';
 import { Text } from './text';
 import { COLUMN_WIDTH, radius, space, useColours, useDirection } from './theme';
 
@@ -48,12 +49,7 @@ export function Sheet({
               </Text>
               <IconButton icon="close" label={t`Close`} onPress={onClose} testID="close-sheet" />
             </Inline>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ padding: space.l, paddingTop: 0, gap: space.l }}
-            >
-              {children}
-            </ScrollView>
+            <Scroller>{children}</Scroller>
           </View>
         </KeyboardAvoidingView>
       </Directed>

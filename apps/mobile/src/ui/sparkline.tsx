@@ -6,16 +6,18 @@ import { type Colour, useColours } from './theme';
 interface Props {
   /** Drawn on one scale. The first is filled, and the others are dashed. */
   lines: { values: number[]; colour: Colour }[];
+  /** Starts the scale at zero, so that a small change looks small. */
+  fromZero?: boolean;
   height: number;
   label: string;
   testID?: string;
 }
 
 /** Plain SVG, so that Home does not load the chart library. Time runs left to right in both languages. */
-export function Sparkline({ lines, height, label, testID }: Props): ReactNode {
+export function Sparkline({ lines, fromZero, height, label, testID }: Props): ReactNode {
   const colours = useColours();
   const all = lines.flatMap(({ values }) => values);
-  const [low, high] = [Math.min(...all), Math.max(...all)];
+  const [low, high] = [Math.min(...all, ...(fromZero ? [0] : [])), Math.max(...all)];
   const y = (value: number): string => (high === low ? 50 : 92 - ((value - low) / (high - low)) * 84).toFixed(1);
   const pathOf = (values: number[]): string =>
     (values.length === 1 ? [...values, ...values] : values)

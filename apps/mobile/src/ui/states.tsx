@@ -5,6 +5,7 @@ import { Button } from './button';
 import { type Tone, toneColours } from './figures';
 import { Icon, type IconName } from './icon';
 import { Inline, Stack } from './layout';
+import { Revealed } from './scroller';
 import { Text } from './text';
 import { radius, space, useColours, useCrowded } from './theme';
 
@@ -21,7 +22,7 @@ export function Banner({
 }): ReactNode {
   return (
     <Inline
-      role={tone === 'bad' ? 'alert' : undefined}
+      role={tone === 'bad' ? 'alert' : tone === 'good' ? 'status' : undefined}
       testID={testID}
       style={[
         { backgroundColor: useColours().sunken, borderRadius: radius.control, padding: space.m },
@@ -42,9 +43,11 @@ export function Banner({
 
 export function Failure({ error }: { error: Error | null | undefined }): ReactNode {
   return error ? (
-    <Banner tone="bad" testID="failure">
-      {error.message}
-    </Banner>
+    <Revealed>
+      <Banner tone="bad" testID="failure">
+        {error.message}
+      </Banner>
+    </Revealed>
   ) : null;
 }
 

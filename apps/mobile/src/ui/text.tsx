@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use } from 'react';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
-import { type Colour, space, type TextSize, themed, typeScale, useLook } from './theme';
+import { type Colour, type Look, space, type TextSize, themed, typeScale, useLook } from './theme';
 
 interface Props extends TextProps {
   size?: TextSize;
@@ -9,6 +9,8 @@ interface Props extends TextProps {
   centre?: boolean;
   /** Takes the spare width of its row, and wraps. */
   fill?: boolean;
+  /** Where it is not that of the app's language. */
+  direction?: Look['direction'];
 }
 
 /** How much of the column's width a text cannot use. By default, the sides of the screen and of a section. */
@@ -69,6 +71,7 @@ export function Text({
   bold,
   centre,
   fill,
+  direction: ownDirection,
   style,
   maxFontSizeMultiplier,
   ...props
@@ -84,7 +87,7 @@ export function Text({
     <NativeText
       {...props}
       // Left to itself, text that starts with a digit or a Latin letter would take the wrong side in Persian.
-      {...{ dir: direction }}
+      {...{ dir: ownDirection ?? direction }}
       allowFontScaling={false}
       style={[
         sheet.text,
@@ -93,6 +96,7 @@ export function Text({
         bold && sheet.bold,
         centre && sheet.centre,
         fill && sheet.fill,
+        ownDirection && { writingDirection: ownDirection },
         style,
       ]}
     />
@@ -101,4 +105,9 @@ export function Text({
 
 export function Hint(props: Props): ReactNode {
   return <Text size="small" colour="muted" {...props} />;
+}
+
+/** Of a part of a screen. */
+export function Heading(props: Props): ReactNode {
+  return <Text bold role="heading" aria-level={2} {...props} />;
 }

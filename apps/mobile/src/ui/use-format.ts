@@ -18,6 +18,8 @@ export interface Format {
   money(rial: bigint | string | number, signed?: boolean): string;
   /** Milligrams, or the API's spelling of grams. */
   grams(weight: bigint | string): string;
+  /** Grams, and the metal's name. */
+  weight(weight: bigint | string, metal: Metal): string;
   digits(text: string | number): string;
   /** A phone, card or tracking number, which reads left to right in both languages. */
   code(text: string): string;
@@ -32,11 +34,14 @@ export function inGroups(code: string, size: number): string {
 }
 
 function formatFor(language: Language, unit: MoneyUnit): Format {
+  const grams: Format['grams'] = (weight) =>
+    formatGrams(typeof weight === 'string' ? fromGrams(weight) : weight, language);
   return {
     language,
     unit,
     money: (rial, signed) => formatMoney(BigInt(rial), language, unit, signed),
-    grams: (weight) => formatGrams(typeof weight === 'string' ? fromGrams(weight) : weight, language),
+    grams,
+    weight: (weight, metal) => `${grams(weight)} ${metalName(metal, language)}`,
     digits: (text) => formatDigits(text, language),
     code: (text) => (language === 'fa' ? leftToRight(/[a-z]/i.test(text) ? text : formatDigits(text, language)) : text),
     day: (day) => formatDay(day, language),

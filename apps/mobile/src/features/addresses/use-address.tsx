@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '~/api/client';
 import { useGet, useMe, useSave } from '~/api/hooks';
-import { Button, Failure, FormField, Row, Section, Text } from '~/ui';
+import { Button, Failure, FormField, Heading, Row, Section } from '~/ui';
 
 type Address = Schemas['Address'];
 
@@ -24,7 +24,7 @@ export function useAddress(): { control: ReactNode; withAddress(then: (address: 
   const forget = useSave((id: string) => api.delete('/addresses/{id}', { path: { id } }));
   const control = (
     <>
-      <Text bold role="heading" aria-level={2}>{t`Deliver to`}</Text>
+      <Heading>{t`Deliver to`}</Heading>
       {saved.length > 0 ? (
         <Section>
           {saved.map(({ id, address }) => (

@@ -1,10 +1,11 @@
 import { bankOfCard, bankOfSheba, parseCardNumber, parseSheba } from '@goldsilver/domain/identifiers';
+import { compact } from '@goldsilver/domain/typing';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '~/api/client';
 import { useOnline, useSave } from '~/api/hooks';
-import { Button, Failure, FormField, goBack, Screen, Text, useFormat } from '~/ui';
+import { Button, Failure, FormField, goBack, inGroups, keepCaret, Screen, Text, useFormat } from '~/ui';
 
 export function NewCardScreen(): ReactNode {
   const { t } = useLingui();
@@ -24,6 +25,8 @@ export function NewCardScreen(): ReactNode {
         name="cardNumber"
         label={t`Card number`}
         parse={parseCardNumber}
+        tidy={(text) => inGroups(compact(text), 4)}
+        onChange={keepCaret}
         numeric
         autoFocus
         autoComplete="cc-number"

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '~/api/client';
 
 /** A request that was sent, or was about to be, and whose answer has not been seen. */
-export interface PendingRequest {
+interface PendingRequest {
   requestId: string;
   /** Where its receipt is, less the id. */
   receiptPath?: string;

@@ -28,8 +28,8 @@ export function DeliveryScreen(): ReactNode {
           <Receipt
             {...row}
             {...words[row.state]}
+            headline={[t`Weight`, format.weight(row.grams, row.metal)]}
             facts={[
-              [t`Weight`, `${format.grams(row.grams)} ${format.metal(row.metal)}`],
               [t`Delivery fee`, format.money(row.feeRial)],
               [t`Deliver to`, addressText(row.address)],
               [t`Serial numbers`, row.serials && format.code(row.serials)],

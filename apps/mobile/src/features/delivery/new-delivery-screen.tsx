@@ -52,7 +52,7 @@ export function NewDeliveryScreen(): ReactNode {
           {deliveries.map((row) => (
             <Row
               key={row.id}
-              label={`${format.grams(row.grams)} ${format.metal(row.metal)}`}
+              label={format.weight(row.grams, row.metal)}
               value={<Badge label={words[row.state].title} tone={words[row.state].tone} />}
               to={`/deliveries/${row.id}`}
               testID="delivery"

@@ -39,7 +39,8 @@ export function DepositScreen(): ReactNode {
             {...deposit}
             {...outcomes[deposit.status]}
             {...(deposit.inReview && mismatch)}
-            facts={[[t`Amount of money`, money(deposit.amountRial), 'deposit-amount']]}
+            headline={[t`Amount of money`, money(deposit.amountRial), 'deposit-amount']}
+            facts={[]}
           />
         )}
       </Loaded>

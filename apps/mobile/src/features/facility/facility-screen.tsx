@@ -50,9 +50,9 @@ export function FacilityScreen(): ReactNode {
             {...row}
             {...words[row.state]}
             note={row.state === 'requested' ? t`The weight and dates are fixed on approval.` : row.note}
+            headline={[t`Amount of money`, format.money(row.principalRial)]}
             facts={[
-              [t`Amount of money`, format.money(row.principalRial)],
-              [t`Weight`, `${format.grams(row.grams)} ${format.metal(row.metal)}`],
+              [t`Weight`, format.weight(row.grams, row.metal)],
               [t`Locked`, row.lockedGrams !== '0.000' && format.grams(row.lockedGrams)],
               [t`Still owed`, row.owedRial !== '0' && format.money(row.owedRial), 'owed'],
             ]}

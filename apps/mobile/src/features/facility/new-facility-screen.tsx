@@ -7,7 +7,7 @@ import { api } from '~/api/client';
 import { useGet, useOnline } from '~/api/hooks';
 import { confirm } from '~/features/confirm/confirmation';
 import { HaltNotice } from '~/features/prices/halt-notice';
-import { useMetalTitles } from '~/features/prices/use-quote';
+import { MetalChoice } from '~/features/prices/metal-choice';
 import {
   AmountField,
   Badge,
@@ -30,13 +30,7 @@ import { Schedule } from './schedule';
 
 export function NewFacilityScreen(): ReactNode {
   const { t } = useLingui();
-  const [format, amount, online, titles, words] = [
-    useFormat(),
-    useAmount('money'),
-    useOnline(),
-    useMetalTitles(),
-    useFacilityWords(),
-  ];
+  const [format, amount, online, words] = [useFormat(), useAmount('money'), useOnline(), useFacilityWords()];
   const [metal, setMetal] = useState<Metal>('gold');
   const [term, setTerm] = useState<'3' | '6' | '12'>('6');
   const [eligibility, facilities] = [useGet('/facilities/eligibility'), useGet('/facilities').data?.items ?? []];
@@ -97,7 +91,7 @@ export function NewFacilityScreen(): ReactNode {
                 <Money onPlate size="figure" rial={limitRial} testID="limit" />
                 <Text size="small" colour="onPlateMuted">{t`You repay exactly what you take, with no guarantor.`}</Text>
               </Plate>
-              <Choices label={t`Metal`} testID="metal" value={metal} onChange={setMetal} options={titles} />
+              <MetalChoice value={metal} onChange={setMetal} />
               <AmountField amount={amount} label={t`Amount of money`} error={error} testID="amount" />
               <Choices
                 label={t`Term`}

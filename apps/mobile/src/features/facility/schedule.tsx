@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { Icon, Money, Row, Section, useFormat } from '~/ui';
+import { Badge, Money, Row, Section, useFormat } from '~/ui';
 
 export function Schedule({
   instalments,
@@ -14,9 +14,8 @@ export function Schedule({
       {instalments.map(({ dueDate, amountRial, paidAt }) => (
         <Row
           key={dueDate}
-          start={<Icon name={paidAt ? 'done' : 'circle'} colour={paidAt ? 'gain' : 'outline'} />}
           label={day(dueDate)}
-          hint={paidAt ? t`Paid` : undefined}
+          hint={paidAt ? <Badge tone="good" label={t`Paid`} /> : undefined}
           value={<Money rial={amountRial} testID="instalment" />}
         />
       ))}

@@ -1,19 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { api, queries } from '~/api/client';
-import { useUnlocked } from '~/api/hooks';
-import { type Preferences, usePreferences } from '~/state/preferences';
+import { usePreferences } from '~/state/preferences';
 import { Choices, Hint, Padded, Section } from '~/ui';
+import { languageNames, useSetLanguage } from './language-switch';
 
 export function Display(): ReactNode {
   const { t } = useLingui();
-  const [{ language, unit, theme, textScale }, unlocked] = [usePreferences(), useUnlocked()];
-  function setLanguage(next: Preferences['language']): void {
-    usePreferences.setState({ language: next });
-    void queries.invalidateQueries();
-    // Only the language of SMS rests on this, and it is sent again at each sign-in.
-    if (unlocked) api.put('/me/language', { body: { language: next } }).catch(() => undefined);
-  }
+  const [{ language, unit, theme, textScale }, setLanguage] = [usePreferences(), useSetLanguage()];
   return (
     <Section title={t`Display`}>
       <Padded>
@@ -22,7 +15,7 @@ export function Display(): ReactNode {
           testID="language"
           value={language}
           onChange={setLanguage}
-          options={{ fa: 'فارسی', en: 'English' }}
+          options={languageNames}
         />
         <Choices
           label={t`Unit of money`}

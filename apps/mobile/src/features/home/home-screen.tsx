@@ -7,6 +7,8 @@ import { PriceSection } from '~/features/prices/price-section';
 import { usePrices } from '~/features/prices/use-quote';
 import { Empty, IconButton, Loaded, Money, Plate, Row, Screen, Section } from '~/ui';
 import { useFirstSteps } from './first-steps';
+import { LanguageSwitch } from './language-switch';
+import { StepCard } from './step-card';
 
 export function HomeScreen(): ReactNode {
   const { t } = useLingui();
@@ -17,7 +19,7 @@ export function HomeScreen(): ReactNode {
       tab
       title={t`Gold & Silver`}
       tools={
-        unlocked && (
+        unlocked ? (
           <IconButton
             icon="bell"
             label={unread ? t`Notices, some unread` : t`Notices`}
@@ -25,6 +27,8 @@ export function HomeScreen(): ReactNode {
             to="/notices"
             testID="notices"
           />
+        ) : (
+          <LanguageSwitch />
         )
       }
     >
@@ -33,22 +37,14 @@ export function HomeScreen(): ReactNode {
           <Money onPlate size="figure" rial={portfolio.totalRial} testID="home-total" />
         </Plate>
       ) : null}
-      {step ? (
-        <Section>
-          <Row
-            icon={step.icon}
-            label={step.name === 'sign-in' ? t`Sign in` : step.title}
-            hint={step.name === 'sign-in' ? step.title : step.text}
-            to={step.action?.to}
-            testID={`step-${step.name}`}
-          />
-        </Section>
-      ) : null}
+      {step ? <StepCard step={step} /> : null}
       <HaltNotice />
       <Loaded query={usePrices()}>
         {({ items }) =>
           items.length > 0 ? (
-            metals.map((metal) => <PriceSection key={metal} metal={metal} />)
+            metals.map((metal) => (
+              <PriceSection key={metal} metal={metal} leads={metal === 'gold' && !(unlocked && step?.action)} />
+            ))
           ) : (
             <Empty icon="chart" title={t`No prices yet`} />
           )

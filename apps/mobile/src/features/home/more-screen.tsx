@@ -3,16 +3,18 @@ import type { ReactNode } from 'react';
 import { POLL_MS, useGet, useUnlocked } from '~/api/hooks';
 import { Badge, Row, Screen, Section, useFormat } from '~/ui';
 import { Display } from './display-section';
+import { LanguageSwitch } from './language-switch';
 
 export function MoreScreen(): ReactNode {
   const { t } = useLingui();
   const { digits } = useFormat();
   const unread = useGet('/support/unread', { enabled: useUnlocked(), refetchInterval: POLL_MS }).data?.count;
   return (
-    <Screen tab title={t`More`}>
+    <Screen tab title={t`More`} tools={<LanguageSwitch />}>
       <Section>
         <Row icon="user" label={t`Profile and security`} to="/profile" testID="more-profile" />
         <Row icon="card" label={t`Bank cards`} to="/cards" testID="more-cards" />
+        <Row icon="history" label={t`History`} to="/history" testID="more-history" />
       </Section>
       <Section>
         <Row icon="repeat" label={t`Savings plans`} to="/plans" testID="more-plans" />

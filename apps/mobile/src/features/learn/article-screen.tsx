@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { serverUrl } from '~/api/client';
 import { useGet } from '~/api/hooks';
-import { Loaded, Screen, Text, useId } from '~/ui';
+import { Heading, Loaded, Screen, Text, useId } from '~/ui';
 
 const Video = lazy(() => import('./video'));
 
@@ -13,9 +13,7 @@ export function ArticleScreen(): ReactNode {
       <Loaded query={useGet('/articles/{id}', { path: { id: useId() } })}>
         {({ title, body, videoUrl }) => (
           <>
-            <Text bold size="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
+            <Heading size="title">{title}</Heading>
             {videoUrl ? (
               <Suspense>
                 <Video url={serverUrl + videoUrl} />

@@ -2,8 +2,8 @@ import type { Metal, Milligrams } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { usePortfolio } from '~/api/hooks';
-import { useMetalTitles } from '~/features/prices/use-quote';
-import { AmountField, Choices, useAmount, useFormat } from '~/ui';
+import { MetalChoice } from '~/features/prices/metal-choice';
+import { AmountField, useAmount, useFormat } from '~/ui';
 import { freeGrams } from './free-balance';
 
 /** Some of the customer's own metal. `milligrams` is set only while it is an amount that they can send. */
@@ -24,7 +24,7 @@ export function useMetalAmount(minimums?: Record<Metal, Milligrams>): {
   const hint = least ? t`Available: ${available}. Minimum: ${minimum}.` : t`Available: ${available}`;
   const control = (
     <>
-      <Choices label={t`Metal`} testID="metal" value={metal} onChange={setMetal} options={useMetalTitles()} />
+      <MetalChoice value={metal} onChange={setMetal} />
       <AmountField amount={amount} label={t`Weight`} hint={hint} error={error} testID="amount" />
     </>
   );

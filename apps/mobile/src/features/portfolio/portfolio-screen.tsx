@@ -110,6 +110,7 @@ export function PortfolioScreen(): ReactNode {
                   to="/wallet"
                   testID="open-wallet"
                 />
+                <Row icon="history" label={t`History`} to="/history" testID="open-history" />
               </Section>
               {portfolio.holdings.map((holding) => (
                 <HoldingSection key={holding.metal} holding={holding} free={freeGrams(portfolio, holding.metal)} />
@@ -121,7 +122,6 @@ export function PortfolioScreen(): ReactNode {
         }}
       </Loaded>
       <Section>
-        <Row icon="history" label={t`History`} to="/history" testID="open-history" />
         <Row icon="list" label={t`Orders`} to="/orders" testID="portfolio-orders" />
         <Row icon="document" label={t`Statement`} to="/statement" testID="open-statement" />
         <Row icon="truck" label={t`Physical delivery`} to="/delivery" testID="open-delivery" />

@@ -2,7 +2,7 @@ import { formatPercent } from '@goldsilver/domain/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useGet } from '~/api/hooks';
-import { Button, Loaded, Receipt, Screen, useFormat, useId } from '~/ui';
+import { Button, type Fact, Loaded, Receipt, Screen, useFormat, useId } from '~/ui';
 import { type Transaction, useTypeNames } from './transaction-row';
 
 const receipts: Partial<Record<Transaction['type'], string>> = {
@@ -22,6 +22,7 @@ export function TransactionScreen(): ReactNode {
   const [format, names] = [useFormat(), useTypeNames()];
   const query = useGet('/transactions/{id}', { path: { id: useId() } });
   const source = query.data?.sourceId && receipts[query.data.type];
+  const weightOf = ({ grams, metal }: Transaction): Fact => [t`Weight`, grams && metal && format.weight(grams, metal)];
   return (
     <Screen
       title={t`Receipt`}
@@ -38,9 +39,9 @@ export function TransactionScreen(): ReactNode {
             title={names[row.type]}
             note={{ pending: t`Pending`, settled: t`Completed`, failed: t`Not completed` }[row.status]}
             tone={({ pending: 'waiting', settled: 'good', failed: 'plain' } as const)[row.status]}
+            headline={row.amountRial ? [t`Amount of money`, format.money(row.amountRial)] : weightOf(row)}
             facts={[
-              [t`Amount of money`, row.amountRial && format.money(row.amountRial)],
-              [t`Weight`, row.grams && row.metal && `${format.grams(row.grams)} ${format.metal(row.metal)}`],
+              ...(row.amountRial ? [weightOf(row)] : []),
               [t`Price of a gram`, row.price !== null && format.money(row.price)],
               [t`Commission`, row.commissionRial && format.money(row.commissionRial)],
               [t`Price change since`, row.changePercent && formatPercent(row.changePercent, format.language)],

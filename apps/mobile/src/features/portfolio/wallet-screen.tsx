@@ -7,6 +7,7 @@ import {
   Button,
   Empty,
   Facts,
+  Heading,
   Loaded,
   Money,
   PagedList,
@@ -14,7 +15,6 @@ import {
   Row,
   Screen,
   Shares,
-  Text,
   useFormat,
 } from '~/ui';
 import { freeRial } from './free-balance';
@@ -35,7 +35,7 @@ export function WalletScreen(): ReactNode {
               [t`Available`, format.money(freeRial(portfolio)), 'available'],
             ]}
           />
-          <Text bold role="heading" aria-level={2}>{t`Withdrawals`}</Text>
+          <Heading>{t`Withdrawals`}</Heading>
         </>
       )}
     </Loaded>

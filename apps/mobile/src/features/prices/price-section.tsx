@@ -21,7 +21,8 @@ import {
 } from '~/ui';
 import { useMetalTitles, useQuote } from './use-quote';
 
-export function PriceSection({ metal }: { metal: Metal }): ReactNode {
+/** With `leads`, its Buy is the screen's main button. */
+export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean }): ReactNode {
   const { t } = useLingui();
   const { language } = useFormat();
   const { price, notLive } = useQuote(metal);
@@ -65,7 +66,7 @@ export function PriceSection({ metal }: { metal: Metal }): ReactNode {
               <Money rial={price[side]} testID={`${side}-price-${metal}`} />
               <View style={{ marginTop: space.s }}>
                 <Button
-                  kind={side === 'buy' && metal === 'gold' ? 'main' : 'plain'}
+                  kind={side === 'buy' && leads ? 'main' : 'plain'}
                   label={side === 'buy' ? t`Buy` : t`Sell`}
                   to={`/trade?metal=${metal}&side=${side}`}
                   testID={`${side}-${metal}`}

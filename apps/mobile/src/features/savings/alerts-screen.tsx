@@ -3,15 +3,17 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { api } from '~/api/client';
 import { POLL_MS, useGet, useOnline, useSave } from '~/api/hooks';
-import { useMetalTitles, useQuote } from '~/features/prices/use-quote';
+import { MetalChoice } from '~/features/prices/metal-choice';
+import { useQuote } from '~/features/prices/use-quote';
 import {
   AmountField,
   Button,
-  Choices,
   Facts,
   Failure,
   Hallmark,
+  Hint,
   IconButton,
+  Loaded,
   Row,
   Screen,
   Section,
@@ -23,7 +25,7 @@ export function AlertsScreen(): ReactNode {
   const { t } = useLingui();
   const [format, amount, online] = [useFormat(), useAmount('money'), useOnline()];
   const [metal, setMetal] = useState<Metal>('gold');
-  const [alerts, { price }] = [useGet('/alerts', { refetchInterval: POLL_MS }).data?.items ?? [], useQuote(metal)];
+  const [alerts, { price }] = [useGet('/alerts', { refetchInterval: POLL_MS }), useQuote(metal)];
   const add = useSave(
     () => api.post('/alerts', { body: { metal, price: Number(amount.value) } }),
     () => amount.set(undefined),
@@ -42,7 +44,7 @@ export function AlertsScreen(): ReactNode {
         />
       }
     >
-      <Choices label={t`Metal`} testID="metal" value={metal} onChange={setMetal} options={useMetalTitles()} />
+      <MetalChoice value={metal} onChange={setMetal} />
       <AmountField
         amount={amount}
         label={t`When a gram sells for`}
@@ -51,27 +53,33 @@ export function AlertsScreen(): ReactNode {
       />
       <Failure error={add.error ?? remove.error} />
       {price ? <Facts facts={[[t`Price of a gram now`, format.money(price.sell)]]} /> : null}
-      {alerts.length > 0 ? (
-        <Section title={t`Waiting`}>
-          {alerts.map((alert) => (
-            <Row
-              key={alert.id}
-              start={<Hallmark metal={alert.metal} />}
-              label={format.money(alert.price)}
-              hint={alert.direction === 'above' ? t`Or above` : t`Or below`}
-              value={
-                <IconButton
-                  icon="close"
-                  label={t`Remove`}
-                  onPress={() => remove.mutate(alert.id)}
-                  testID="remove-alert"
+      <Loaded query={alerts}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <Section title={t`Waiting`}>
+              {items.map((alert) => (
+                <Row
+                  key={alert.id}
+                  start={<Hallmark metal={alert.metal} />}
+                  label={format.money(alert.price)}
+                  hint={alert.direction === 'above' ? t`Or above` : t`Or below`}
+                  value={
+                    <IconButton
+                      icon="close"
+                      label={t`Remove`}
+                      onPress={() => remove.mutate(alert.id)}
+                      testID="remove-alert"
+                    />
+                  }
+                  testID="alert"
                 />
-              }
-              testID="alert"
-            />
-          ))}
-        </Section>
-      ) : null}
+              ))}
+            </Section>
+          ) : (
+            <Hint centre testID="empty">{t`You have no alerts waiting.`}</Hint>
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }

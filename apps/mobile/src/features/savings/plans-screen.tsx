@@ -5,19 +5,20 @@ import { type ReactNode, useState } from 'react';
 import { api } from '~/api/client';
 import { POLL_MS, useGet, useOnline } from '~/api/hooks';
 import { confirm } from '~/features/confirm/confirmation';
-import { useMetalTitles } from '~/features/prices/use-quote';
+import { MetalChoice } from '~/features/prices/metal-choice';
 import {
   AmountField,
   Badge,
   Button,
   Choices,
   Hallmark,
+  Heading,
   Hint,
+  Loaded,
   Row,
   Screen,
   Section,
   Shares,
-  Text,
   useAmount,
   useFormat,
 } from '~/ui';
@@ -66,9 +67,7 @@ export function PlansScreen(): ReactNode {
   const [format, amount, online] = [useFormat(), useAmount('money'), useOnline()];
   const [metal, setMetal] = useState<Metal>('gold');
   const [every, setEvery] = useState<'week' | 'month'>('month');
-  const plans = useGet('/plans', { query: { limit: 200 }, refetchInterval: POLL_MS }).data?.items.filter(
-    ({ state }) => state !== 'cancelled',
-  );
+  const plans = useGet('/plans', { query: { limit: 200 }, refetchInterval: POLL_MS });
 
   function review(): void {
     const [total, name] = [format.money(amount.value ?? 0n), format.metal(metal)];
@@ -89,20 +88,28 @@ export function PlansScreen(): ReactNode {
       title={t`Savings plans`}
       footer={<Button label={t`Start the plan`} disabled={!online || !amount.value} onPress={review} testID="review" />}
     >
-      {plans?.map((plan) => (
-        <PlanSection key={plan.id} plan={plan} />
-      ))}
-      <Text bold role="heading" aria-level={2}>{t`A new plan`}</Text>
-      <Choices label={t`Metal`} testID="metal" value={metal} onChange={setMetal} options={useMetalTitles()} />
-      <Choices
-        label={t`Period`}
-        testID="every"
-        value={every}
-        onChange={setEvery}
-        options={{ week: t`Weekly`, month: t`Monthly` }}
-      />
-      <AmountField amount={amount} label={t`Each time`} testID="amount" />
-      <Hint>{t`Commission is included. If the wallet is short, that turn is missed and we tell you.`}</Hint>
+      <Loaded query={plans}>
+        {({ items }) => (
+          <>
+            {items
+              .filter(({ state }) => state !== 'cancelled')
+              .map((plan) => (
+                <PlanSection key={plan.id} plan={plan} />
+              ))}
+            <Heading>{t`A new plan`}</Heading>
+            <MetalChoice value={metal} onChange={setMetal} />
+            <Choices
+              label={t`Period`}
+              testID="every"
+              value={every}
+              onChange={setEvery}
+              options={{ week: t`Weekly`, month: t`Monthly` }}
+            />
+            <AmountField amount={amount} label={t`Each time`} testID="amount" />
+            <Hint>{t`Commission is included. If the wallet is short, that turn is missed and we tell you.`}</Hint>
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

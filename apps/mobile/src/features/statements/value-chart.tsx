@@ -15,6 +15,7 @@ export function ValueChart(): ReactNode {
     <Section title={title}>
       <Padded gap="xs">
         <Sparkline
+          fromZero
           height={140}
           label={title}
           testID="value-chart"

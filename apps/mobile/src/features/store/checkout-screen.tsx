@@ -36,7 +36,7 @@ export function CheckoutScreen(): ReactNode {
     .filter(({ milligrams }) => milligrams > 0n);
   const costs = {
     wallet: format.money(total),
-    metal: weights.map(({ metal, milligrams }) => `${format.grams(milligrams)} ${format.metal(metal)}`).join(' + '),
+    metal: weights.map(({ metal, milligrams }) => format.weight(milligrams, metal)).join(' + '),
   };
   const short =
     portfolio &&

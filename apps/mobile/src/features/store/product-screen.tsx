@@ -36,10 +36,7 @@ export function ProductScreen(): ReactNode {
                 [t`Purity`, format.digits(product.purity)],
                 [t`Making fee, included`, format.money(product.makingFeeRial)],
                 [t`VAT, included`, product.vatRial !== '0' && product.vatRial && format.money(product.vatRial)],
-                [
-                  t`Or from your metal`,
-                  product.priceGrams && `${format.grams(product.priceGrams)} ${format.metal(product.metal)}`,
-                ],
+                [t`Or from your metal`, product.priceGrams && format.weight(product.priceGrams, product.metal)],
                 [t`In stock`, format.digits(product.stock), 'stock'],
               ]}
             />

@@ -29,9 +29,9 @@ export function StoreOrderScreen(): ReactNode {
           <Receipt
             {...order}
             {...words[order.state]}
+            headline={[t`Total`, format.money(order.totalRial), 'order-total']}
             facts={[
               ...order.items.map(({ title, qty }): Fact => [title[format.language], `× ${format.digits(qty)}`]),
-              [t`Total`, format.money(order.totalRial), 'order-total'],
               [t`From my metal`, order.payWith === 'metal' && format.grams(order.paidGrams)],
               [t`Deliver to`, addressText(order.address)],
               [t`Parcel number`, order.shipmentCode && format.code(order.shipmentCode), 'parcel'],

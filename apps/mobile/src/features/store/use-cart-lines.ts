@@ -3,17 +3,13 @@ import { sum } from '@goldsilver/domain/money';
 import { useQueries } from '@tanstack/react-query';
 import { api } from '~/api/client';
 import { POLL_MS } from '~/api/hooks';
+import type { Loadable } from '~/ui';
 import { addToCart, useCart } from './cart';
 
 type Line = { product: Schemas['Product']; qty: number };
 
 /** The cart at live prices. A product that is no longer on sale drops out of it. */
-export function useCartLines(): {
-  data: Line[] | undefined;
-  error: Error | null;
-  isPaused: boolean;
-  refetch(): unknown;
-} {
+export function useCartLines(): Loadable<Line[]> {
   const entries = Object.entries(useCart(({ items }) => items));
   async function read(id: string, qty: number): Promise<Schemas['Product']> {
     return api.get('/products/{id}', { path: { id } }).catch((error) => {

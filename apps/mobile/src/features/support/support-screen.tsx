@@ -9,16 +9,20 @@ import { useGet, useNow, useOnline, usePages, useSave, useUnlocked } from '~/api
 import {
   Banner,
   Button,
+  Empty,
   Failure,
   Field,
   Hint,
   IconButton,
+  Loaded,
+  OwnWords,
   radius,
   Screen,
   Stack,
   space,
   Text,
   useColours,
+  useDirection,
   useFormat,
 } from '~/ui';
 
@@ -27,20 +31,22 @@ const CHAT_POLL_MS = 1_000;
 
 function Bubble({ message: { fromOperator, text, sentAt } }: { message: Schemas['ChatMessage'] }): ReactNode {
   const { surface, plate } = useColours();
+  const rightToLeft = useDirection() === 'rtl';
   return (
     <View
       testID={fromOperator ? 'reply' : 'message'}
       style={{
         maxWidth: '85%',
-        alignSelf: fromOperator ? 'flex-end' : 'flex-start',
+        // One's own messages are on the right in both languages.
+        alignSelf: fromOperator === rightToLeft ? 'flex-end' : 'flex-start',
         backgroundColor: fromOperator ? surface : plate,
         borderRadius: radius.section,
         padding: space.m,
       }}
     >
-      <Text selectable colour={fromOperator ? 'ink' : 'onPlate'}>
+      <OwnWords selectable colour={fromOperator ? 'ink' : 'onPlate'}>
         {text}
-      </Text>
+      </OwnWords>
       <Text size="caption" colour={fromOperator ? 'muted' : 'onPlateMuted'}>
         {useFormat().moment(sentAt)}
       </Text>
@@ -58,7 +64,10 @@ export function SupportScreen(): ReactNode {
     new Date(useNow(10_000)),
   ];
   const support = useGet('/support').data;
-  const pages = usePages('/support/messages', { enabled: unlocked && focused, refetchInterval: CHAT_POLL_MS });
+  const enabled = unlocked && focused;
+  const pages = usePages('/support/messages', { enabled });
+  // Polling starts once the chat has loaded. Before that, each try would blink the error away.
+  usePages('/support/messages', { enabled: enabled && Boolean(pages.data), refetchInterval: CHAT_POLL_MS });
   const messages = pages.data?.pages.flatMap(({ items }) => items).reverse() ?? [];
   const [text, setText] = useState('');
   const send = useSave(
@@ -103,7 +112,9 @@ export function SupportScreen(): ReactNode {
         ref={list}
         tabIndex={0}
         contentContainerStyle={{ padding: space.l, paddingTop: 0, gap: space.m }}
-        onContentSizeChange={() => pages.data?.pages.length === 1 && list.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={() =>
+          messages.length > 0 && pages.data?.pages.length === 1 && list.current?.scrollToEnd({ animated: false })
+        }
       >
         {support ? (
           <Stack gap="s">
@@ -121,9 +132,21 @@ export function SupportScreen(): ReactNode {
         {pages.hasNextPage ? (
           <Button kind="quiet" label={t`Earlier messages`} onPress={pages.fetchNextPage} testID="earlier" />
         ) : null}
-        {messages.map((message) => (
-          <Bubble key={message.id} message={message} />
-        ))}
+        {unlocked ? (
+          <Loaded query={pages}>
+            {() =>
+              messages.length > 0 ? (
+                messages.map((message) => <Bubble key={message.id} message={message} />)
+              ) : (
+                <Empty
+                  icon="chat"
+                  title={t`How can we help?`}
+                  text={t`Write below, and our answer will appear here.`}
+                />
+              )
+            }
+          </Loaded>
+        ) : null}
         {support &&
           (chatOpen ? (
             <Banner tone="good" testID="chat-open">{t`Chat is open.`}</Banner>

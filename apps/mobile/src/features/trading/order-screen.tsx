@@ -35,12 +35,16 @@ export function OrderScreen(): ReactNode {
               title={status}
               note={title}
               tone={tone}
+              headline={
+                order.trades.length > 0
+                  ? [order.side === 'buy' ? t`You paid` : t`You received`, total('totalRial'), 'receipt-total']
+                  : [t`Weight`, format.weight(order.grams, order.metal)]
+              }
               facts={[
                 [t`Your price for a gram`, order.limitPrice !== null && format.money(order.limitPrice)],
                 [t`Stop-loss`, order.stopPrice !== null && format.money(order.stopPrice)],
                 [t`Set aside`, order.lockedRial !== '0' && format.money(order.lockedRial)],
                 [t`Commission`, total('commissionRial'), 'receipt-commission'],
-                [order.side === 'buy' ? t`You paid` : t`You received`, total('totalRial'), 'receipt-total'],
               ]}
             >
               {order.trades.length > 0 ? (

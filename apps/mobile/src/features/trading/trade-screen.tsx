@@ -6,7 +6,8 @@ import { useOnline } from '~/api/hooks';
 import { confirm } from '~/features/confirm/confirmation';
 import { useFirstSteps } from '~/features/home/first-steps';
 import { useNextStep } from '~/features/identity/next-step';
-import { useMetalTitles, useQuote } from '~/features/prices/use-quote';
+import { MetalChoice } from '~/features/prices/metal-choice';
+import { useQuote } from '~/features/prices/use-quote';
 import { AmountField, Banner, Button, Choices, Facts, IconButton, Screen, Stack, useFormat } from '~/ui';
 import { orderConfirmation } from './order-confirmation';
 import { type OrderType, useOrderForm } from './use-order-form';
@@ -70,15 +71,12 @@ export function TradeScreen(): ReactNode {
           onChange={(next) => router.setParams({ side: next })}
           options={{ buy: t`Buy`, sell: t`Sell` }}
         />
-        <Choices
-          label={t`Metal`}
-          testID="metal"
+        <MetalChoice
           value={metal}
           onChange={(next) => {
             ownPrice.set(undefined);
             router.setParams({ metal: next });
           }}
-          options={useMetalTitles()}
         />
         <Choices
           label={t`Kind of order`}

@@ -22,8 +22,8 @@ export function TransferScreen(): ReactNode {
           <Receipt
             {...row}
             {...outcomes[row.state]}
+            headline={[t`Weight`, format.weight(row.grams, row.metal)]}
             facts={[
-              [t`Weight`, `${format.grams(row.grams)} ${format.metal(row.metal)}`],
               [t`Recipient's code`, row.recipientCode && format.code(row.recipientCode)],
               [t`Reason`, row.note],
             ]}

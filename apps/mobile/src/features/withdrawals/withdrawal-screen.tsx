@@ -24,8 +24,8 @@ export function WithdrawalScreen(): ReactNode {
           <Receipt
             {...row}
             {...words[row.state]}
+            headline={[t`Amount of money`, format.money(row.amountRial)]}
             facts={[
-              [t`Amount of money`, format.money(row.amountRial)],
               [t`Paya cycle`, format.moment(row.cycleAt), 'cycle'],
               [t`Sheba`, format.code(inGroups(row.iban, 4))],
             ]}
