@@ -35,6 +35,9 @@ test('a form goes to its first wrong field, and keeps the others', async ({ page
   await expect(see(page, 'nationalId')).toBeFocused();
   await expect(see(page, 'nationalId')).toBeInViewport();
   await expect(see(page, 'fullName')).toHaveValue('Sample Customer');
+  await type(page, { nationalId: '7400001231' });
+  await tap(page, 'submit');
+  await expect(see(page, 'failure')).toBeInViewport();
 });
 
 test('Trade leads an empty wallet to a deposit', async ({ page, openApp, server }) => {

@@ -23,7 +23,8 @@ function guide({ page, server, stop }: Walk) {
   async function visit(screens: string[], prefix = ''): Promise<void> {
     for (const screen of screens) {
       await open(screen);
-      await page.getByRole('heading').first().waitFor();
+      // The page has a heading of its own, outside the app, until the script has run.
+      await page.locator('#root').getByRole('heading').first().waitFor();
       await see(page, 'loading').first().waitFor({ state: 'hidden' });
       await stop(prefix + (screen || 'home'));
     }

@@ -1,5 +1,5 @@
 import { appWalks } from '../../e2e/support/app-tour.ts';
-import { store } from '../../e2e/support/browser.ts';
+import { see, store } from '../../e2e/support/browser.ts';
 import { layoutFaults } from '../../e2e/support/layout-faults.ts';
 import { openAlbum, type Shoot } from './album.ts';
 
@@ -38,6 +38,7 @@ export async function photographApp({ look, language, colorScheme, browser, serv
     await store(page, 'preferences', { language, textScale: look.includes('large') ? 2 : 1 });
     async function stop(name: string): Promise<void> {
       await page.waitForTimeout(SETTLE_MS);
+      if (!name.startsWith('load')) await see(page, 'loading').first().waitFor({ state: 'hidden' });
       for (const fault of await page.evaluate(layoutFaults)) console.warn(`${look}, ${name}: ${fault}`);
       await album.add(page, name);
       for (let fold = 2; fold <= MOST_FOLDS && (await page.evaluate(scrollOn)); fold++)

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { radius, space, TARGET, useColours } from './theme';
+import { radius, space, TARGET, useColours, useCrowded } from './theme';
 
 export interface Action {
   to?: Href;
@@ -31,6 +31,8 @@ export function Button({ label, kind = 'main', icon, disabled, busy, hint, testI
   const colour = disabled
     ? 'muted'
     : ({ main: 'onGold', plain: 'ink', quiet: 'goldText', danger: 'loss' } as const)[kind];
+  // Beside a label that wraps, an icon would be left alone at the edge.
+  const mayWrap = useCrowded() && label.includes(' ');
   const bordered = kind === 'plain' || kind === 'danger';
   return (
     <Pressable
@@ -58,7 +60,7 @@ export function Button({ label, kind = 'main', icon, disabled, busy, hint, testI
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[colour]} />
       ) : (
-        icon && <Icon name={icon} colour={colour} size={22} />
+        icon && !mayWrap && <Icon name={icon} colour={colour} size={22} />
       )}
       <Text bold centre colour={colour}>
         {label}

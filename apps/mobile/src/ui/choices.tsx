@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from './text';
-import { radius, space, TARGET, useLook } from './theme';
+import { radius, space, TARGET, useCrowded, useLook } from './theme';
 
 interface Props<Value extends string> {
   /** Read out by screen readers. */
@@ -27,6 +27,9 @@ export function Choices<Value extends string>({
     colours: { sunken, ink, gold },
     textScale,
   } = useLook();
+  const count = Object.keys(options).length;
+  // Two and two, rather than three and one.
+  const across = useCrowded() && count === 4 ? 2 : count;
   return (
     <View
       role="radiogroup"
@@ -45,7 +48,8 @@ export function Choices<Value extends string>({
           onPress={() => onChange(option)}
           style={({ pressed }) => ({
             flexGrow: chips ? 0 : 1,
-            minWidth: chips ? TARGET : `${90 / Object.keys(options).length}%`,
+            minWidth: chips ? TARGET : `${90 / across}%`,
+            maxWidth: '100%',
             minHeight: TARGET,
             justifyContent: 'center',
             paddingHorizontal: chips ? space.m : space.xs * textScale ** 2,

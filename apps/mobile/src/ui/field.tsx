@@ -39,7 +39,7 @@ export function Field({ label, hint, error, end, numeric, large, onBlur, style, 
           borderColor: error ? colours.loss : colours.outline,
           outlineWidth: focused ? 2 : 0,
           outlineStyle: 'solid',
-          outlineColor: colours.goldText,
+          outlineColor: error ? colours.loss : colours.goldText,
         }}
       >
         <TextInput

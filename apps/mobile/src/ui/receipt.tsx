@@ -16,6 +16,7 @@ import { inGroups, useFormat } from './use-format';
 export type Fact = [label: string, text: string | null | undefined | false, testID?: string];
 
 export function Facts({ facts, title }: { facts: Fact[]; title?: string }): ReactNode {
+  if (facts.every(([, text]) => !text)) return null;
   return (
     <Section title={title}>
       {facts.map(([label, text, testID]) =>

@@ -49,7 +49,12 @@ export function Screen({ title, tab, tools, footer, scrolls = true, children }: 
     >
       <Inline
         gap="xs"
-        style={{ minHeight: 60, paddingStart: tab ? space.l : space.xs, paddingEnd: tools ? space.xs : space.l }}
+        style={{
+          minHeight: 60,
+          paddingVertical: space.xs,
+          paddingStart: tab ? space.l : space.xs,
+          paddingEnd: tools ? space.xs : space.l,
+        }}
       >
         {tab ? null : <IconButton icon="back" label={t`Back`} onPress={goBack} testID="back" />}
         <Text fill bold role="heading" size={tab ? 'title' : 'heading'} maxFontSizeMultiplier={1.25}>

@@ -19,7 +19,7 @@ export function Sheet({
   children: ReactNode;
 }): ReactNode {
   const { t } = useLingui();
-  const { scrim, ground } = useColours();
+  const { scrim, ground, line } = useColours();
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent animationType="fade" onRequestClose={onClose} aria-label={title}>
@@ -38,6 +38,8 @@ export function Sheet({
               maxWidth: COLUMN_WIDTH,
               flexShrink: 1,
               backgroundColor: ground,
+              borderTopWidth: 1,
+              borderColor: line,
               borderTopLeftRadius: radius.section,
               borderTopRightRadius: radius.section,
               paddingBottom: insets.bottom,

@@ -98,7 +98,6 @@ export function Loaded<Data>({
   children(data: Data): ReactNode;
 }): ReactNode {
   const { t } = useLingui();
-  const { sunken } = useColours();
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused)
     return (
@@ -116,9 +115,15 @@ export function Loaded<Data>({
       </Empty>
     );
   }
+  return <Skeleton heights={[120, 64, 72]} />;
+}
+
+export function Skeleton({ heights }: { heights: number[] }): ReactNode {
+  const { t } = useLingui();
+  const { sunken } = useColours();
   return (
     <Stack role="progressbar" aria-label={t`Loading`} testID="loading">
-      {[120, 64, 72].map((height) => (
+      {heights.map((height) => (
         <View key={height} style={{ height, borderRadius: radius.section, backgroundColor: sunken }} />
       ))}
     </Stack>

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '~/api/client';
 import { useGet, useMe, useSave } from '~/api/hooks';
-import { Button, Failure, FormField, Heading, Row, Section } from '~/ui';
+import { Button, Failure, FormField, Heading, OwnWords, Row, Section } from '~/ui';
 
 type Address = Schemas['Address'];
 
@@ -31,7 +31,11 @@ export function useAddress(): { control: ReactNode; withAddress(then: (address: 
             <Row
               key={id}
               label={address.recipient}
-              hint={addressText(address)}
+              hint={
+                <OwnWords size="small" colour="muted">
+                  {addressText(address)}
+                </OwnWords>
+              }
               selected={id === chosen?.id}
               onPress={() => choose(id)}
               testID="saved-address"

@@ -9,7 +9,7 @@ import { queries } from '~/api/client';
 import { useMe, useOnline, useUnlocked } from '~/api/hooks';
 import { newRequestId } from '~/api/request-id';
 import { unlockSigner } from '~/device/biometrics';
-import { Banner, Button, Failure, Hint, PinField, Sheet, Stack, Text, useCrowded, useFormat } from '~/ui';
+import { Banner, Button, Failure, Hint, PinField, Revealed, Sheet, Stack, Text, useCrowded, useFormat } from '~/ui';
 import { type Confirmation, confirm, useConfirmation } from './confirmation';
 import { forgetPending, resolvePending, sendTracked } from './pending-request';
 
@@ -89,10 +89,12 @@ function ConfirmSheet({
       </Stack>
       {unknown ? (
         <>
-          <Banner
-            tone="waiting"
-            testID="confirm-unknown"
-          >{t`We did not hear back, so we do not know yet whether this went through. Trying again is safe: it will never be done twice.`}</Banner>
+          <Revealed>
+            <Banner
+              tone="waiting"
+              testID="confirm-unknown"
+            >{t`We did not hear back, so we do not know yet whether this went through. Trying again is safe: it will never be done twice.`}</Banner>
+          </Revealed>
           <Button
             label={t`Try again`}
             disabled={!online}

@@ -39,7 +39,7 @@ export function DepositScreen(): ReactNode {
             {...deposit}
             {...outcomes[deposit.status]}
             {...(deposit.inReview && mismatch)}
-            headline={[t`Amount of money`, money(deposit.amountRial), 'deposit-amount']}
+            headline={[t({ message: 'Amount', context: 'money' }), money(deposit.amountRial), 'deposit-amount']}
             facts={[]}
           />
         )}

@@ -51,7 +51,7 @@ export function NewDepositScreen(): ReactNode {
       }
     >
       <HaltNotice scope="deposits" />
-      <AmountField amount={typed} label={t`Amount of money`} autoFocus testID="amount" />
+      <AmountField amount={typed} label={t({ message: 'Amount', context: 'money' })} autoFocus testID="amount" />
       <Failure error={pay.error} />
       {control}
       {card ? <Hint>{t`Pay with this same card. A payment from another card is not credited.`}</Hint> : null}

@@ -50,7 +50,7 @@ export function FacilityScreen(): ReactNode {
             {...row}
             {...words[row.state]}
             note={row.state === 'requested' ? t`The weight and dates are fixed on approval.` : row.note}
-            headline={[t`Amount of money`, format.money(row.principalRial)]}
+            headline={[t({ message: 'Amount', context: 'money' }), format.money(row.principalRial)]}
             facts={[
               [t`Weight`, format.weight(row.grams, row.metal)],
               [t`Locked`, row.lockedGrams !== '0.000' && format.grams(row.lockedGrams)],

@@ -92,7 +92,12 @@ export function NewFacilityScreen(): ReactNode {
                 <Text size="small" colour="onPlateMuted">{t`You repay exactly what you take, with no guarantor.`}</Text>
               </Plate>
               <MetalChoice value={metal} onChange={setMetal} />
-              <AmountField amount={amount} label={t`Amount of money`} error={error} testID="amount" />
+              <AmountField
+                amount={amount}
+                label={t({ message: 'Amount', context: 'money' })}
+                error={error}
+                testID="amount"
+              />
               <Choices
                 label={t`Term`}
                 testID="term"

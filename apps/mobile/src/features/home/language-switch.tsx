@@ -28,7 +28,7 @@ export function LanguageSwitch(): ReactNode {
       testID="switch-language"
       onPress={() => setLanguage(other)}
       style={({ pressed }) => ({
-        width: 56,
+        width: TARGET,
         minHeight: TARGET,
         alignItems: 'center',
         justifyContent: 'center',

@@ -1,7 +1,7 @@
 import { parseNationalId, parsePin } from '@goldsilver/domain/identifiers';
 import { parseDate } from '@goldsilver/domain/typing';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '~/api/client';
 import { useOnline, useSave } from '~/api/hooks';
@@ -36,21 +36,19 @@ export function IdentityForm({
     body.append('selfie', selfie.file, 'selfie.jpg');
     return api.post(purpose ? '/recovery' : '/kyc', { body });
   });
-  const incomplete =
-    Object.keys(formState.errors).length > 0
-      ? new Error(t`Some details are missing or wrong. See the notes above.`)
-      : null;
+  // A wrong text field takes the focus, but a missing photo cannot, so this points to it.
+  const [incomplete, setIncomplete] = useState<Error>();
+  const submit = handleSubmit(
+    (values) => send.mutate(values),
+    (wrong) => {
+      send.reset();
+      const onlyPhotos = Object.keys(wrong).every((name) => name === 'idCard' || name === 'selfie');
+      setIncomplete(onlyPhotos ? new Error(t`Some details are missing or wrong. See the notes above.`) : undefined);
+    },
+  );
+  const { errors, submitCount } = formState;
   const footer = (
-    <>
-      <Failure error={incomplete ?? send.error} />
-      <Button
-        label={t`Send for review`}
-        disabled={!useOnline()}
-        busy={send.isPending}
-        onPress={handleSubmit((values) => send.mutate(values))}
-        testID="submit"
-      />
-    </>
+    <Button label={t`Send for review`} disabled={!useOnline()} busy={send.isPending} onPress={submit} testID="submit" />
   );
   return (
     <Screen title={title} footer={footer}>
@@ -80,6 +78,7 @@ export function IdentityForm({
         label={t`A selfie`}
         hint={t`Your face in good light, without glasses or a mask.`}
       />
+      <Failure key={submitCount} error={errors.idCard || errors.selfie ? incomplete : send.error} />
     </Screen>
   );
 }

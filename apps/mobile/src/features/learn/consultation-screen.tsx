@@ -39,8 +39,7 @@ export function ConsultationScreen(): ReactNode {
     <Screen
       title={title}
       footer={
-        <>
-          <Failure error={book.error} />
+        slots.data?.items.length !== 0 && (
           <Button
             label={t`Book`}
             disabled={!online || !slotAt}
@@ -48,7 +47,7 @@ export function ConsultationScreen(): ReactNode {
             onPress={book.mutate}
             testID="submit"
           />
-        </>
+        )
       }
     >
       <Loaded query={slots}>
@@ -78,6 +77,7 @@ export function ConsultationScreen(): ReactNode {
           )
         }
       </Loaded>
+      <Failure error={book.error} />
     </Screen>
   );
 }

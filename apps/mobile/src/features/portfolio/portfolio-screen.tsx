@@ -16,6 +16,7 @@ import {
   Screen,
   Section,
   Shares,
+  Stack,
   Text,
   useFormat,
 } from '~/ui';
@@ -90,11 +91,10 @@ export function PortfolioScreen(): ReactNode {
               <Plate label={t`Total assets`}>
                 <Money onPlate size="figure" rial={portfolio.totalRial} testID="total" />
                 {portfolio.debtRial === '0' ? null : (
-                  <Text
-                    size="small"
-                    colour="onPlateMuted"
-                    testID="debt"
-                  >{t`Instalments owed: ${debt}. Net worth: ${net}.`}</Text>
+                  <Stack gap="xs" testID="debt">
+                    <Hint colour="onPlateMuted">{t`Instalments owed: ${debt}`}</Hint>
+                    <Hint colour="onPlateMuted">{t`Net worth: ${net}`}</Hint>
+                  </Stack>
                 )}
               </Plate>
               <Shares>
@@ -105,8 +105,14 @@ export function PortfolioScreen(): ReactNode {
                 <Row
                   icon="wallet"
                   label={t`Wallet`}
-                  hint={portfolio.wallet.lockedRial === '0' ? undefined : t`${locked} set aside`}
-                  value={<Money rial={portfolio.wallet.balanceRial} testID="wallet-balance" />}
+                  value={
+                    <>
+                      <Money rial={portfolio.wallet.balanceRial} testID="wallet-balance" />
+                      {portfolio.wallet.lockedRial === '0' ? null : (
+                        <Text size="caption" colour="muted">{t`${locked} set aside`}</Text>
+                      )}
+                    </>
+                  }
                   to="/wallet"
                   testID="open-wallet"
                 />

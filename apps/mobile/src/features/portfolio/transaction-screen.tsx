@@ -39,7 +39,11 @@ export function TransactionScreen(): ReactNode {
             title={names[row.type]}
             note={{ pending: t`Pending`, settled: t`Completed`, failed: t`Not completed` }[row.status]}
             tone={({ pending: 'waiting', settled: 'good', failed: 'plain' } as const)[row.status]}
-            headline={row.amountRial ? [t`Amount of money`, format.money(row.amountRial)] : weightOf(row)}
+            headline={
+              row.amountRial
+                ? [t({ message: 'Amount', context: 'money' }), format.money(row.amountRial)]
+                : weightOf(row)
+            }
             facts={[
               ...(row.amountRial ? [weightOf(row)] : []),
               [t`Price of a gram`, row.price !== null && format.money(row.price)],

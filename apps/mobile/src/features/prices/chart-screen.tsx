@@ -16,6 +16,7 @@ import {
   Money,
   Screen,
   Shares,
+  Skeleton,
   useColours,
   useFormat,
 } from '~/ui';
@@ -50,7 +51,7 @@ function Chart({
         <Money rial={shown.close} size="figure" testID="chart-price" />
         <Change percent={toPercent(BigInt(shown.close - first.close), BigInt(first.close))} />
       </View>
-      <Suspense fallback={<View style={{ height: 260 }} />}>
+      <Suspense fallback={<Skeleton heights={[260]} />}>
         <PriceLine points={points} colour={colour} label={t`Price chart`} onTouch={setTouched} />
       </Suspense>
       <Facts

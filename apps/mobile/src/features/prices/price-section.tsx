@@ -17,6 +17,7 @@ import {
   Sparkline,
   space,
   Text,
+  useCrowded,
   useFormat,
 } from '~/ui';
 import { useMetalTitles, useQuote } from './use-quote';
@@ -27,6 +28,7 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
   const { language } = useFormat();
   const { price, notLive } = useQuote(metal);
   const title = useMetalTitles()[metal];
+  const crowded = useCrowded();
   if (!price) return null;
   const notices = [...new Set(price.halts.map(({ notice }) => notice[language]))];
   return (
@@ -48,14 +50,16 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
               {price.change24hPercent === null ? null : <Hint>{t`in 24 h`}</Hint>}
             </Inline>
           </View>
-          <View style={{ flex: 1, minWidth: 56 }}>
-            <Sparkline
-              height={48}
-              label={t`Price chart`}
-              lines={[{ values: price.spark, colour: `${metal}Text` }]}
-              testID={`spark-${metal}`}
-            />
-          </View>
+          {crowded ? null : (
+            <View style={{ flex: 1, minWidth: 56 }}>
+              <Sparkline
+                height={48}
+                label={t`Price chart`}
+                lines={[{ values: price.spark, colour: `${metal}Text` }]}
+                testID={`spark-${metal}`}
+              />
+            </View>
+          )}
         </Inline>
       </Pressable>
       <Padded style={{ paddingTop: space.m }}>
@@ -64,7 +68,7 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
             <View key={side}>
               <Hint>{side === 'buy' ? t`Buy, per gram` : t`Sell, per gram`}</Hint>
               <Money rial={price[side]} testID={`${side}-price-${metal}`} />
-              <View style={{ marginTop: space.s }}>
+              <View style={{ marginTop: space.s, marginBottom: crowded ? space.s : 0 }}>
                 <Button
                   kind={side === 'buy' && leads ? 'main' : 'plain'}
                   label={side === 'buy' ? t`Buy` : t`Sell`}

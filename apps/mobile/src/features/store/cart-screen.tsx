@@ -1,7 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useOnline } from '~/api/hooks';
-import { Button, Empty, Facts, IconButton, Inline, Loaded, Row, Screen, Section, Text, useFormat } from '~/ui';
+import {
+  Button,
+  Directed,
+  Empty,
+  Facts,
+  IconButton,
+  Inline,
+  Loaded,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useFormat,
+} from '~/ui';
 import { addToCart } from './cart';
 import { ProductPicture } from './product-picture';
 import { totalOf, useCartLines } from './use-cart-lines';
@@ -34,24 +47,26 @@ export function CartScreen(): ReactNode {
                     label={product.title}
                     hint={format.money(totalOf([{ product, qty }]))}
                     value={
-                      <Inline gap="xs">
-                        <IconButton
-                          icon="plus"
-                          label={t`One more`}
-                          disabled={qty >= product.stock}
-                          onPress={() => addToCart(product.id, 1)}
-                          testID="one-more"
-                        />
-                        <Text bold testID="qty">
-                          {format.digits(qty)}
-                        </Text>
-                        <IconButton
-                          icon="minus"
-                          label={t`One fewer`}
-                          onPress={() => addToCart(product.id, -1)}
-                          testID="one-fewer"
-                        />
-                      </Inline>
+                      <Directed direction="ltr">
+                        <Inline gap="xs">
+                          <IconButton
+                            icon="minus"
+                            label={t`One fewer`}
+                            onPress={() => addToCart(product.id, -1)}
+                            testID="one-fewer"
+                          />
+                          <Text bold testID="qty">
+                            {format.digits(qty)}
+                          </Text>
+                          <IconButton
+                            icon="plus"
+                            label={t`One more`}
+                            disabled={qty >= product.stock}
+                            onPress={() => addToCart(product.id, 1)}
+                            testID="one-more"
+                          />
+                        </Inline>
+                      </Directed>
                     }
                   />
                 ))}

@@ -48,14 +48,16 @@ export function StoreOrderScreen(): ReactNode {
           </Receipt>
         )}
       </Loaded>
-      <Button
-        kind="quiet"
-        icon="document"
-        label={t`Invoice`}
-        busy={invoice.isPending}
-        onPress={invoice.mutate}
-        testID="invoice"
-      />
+      {query.data ? (
+        <Button
+          kind="quiet"
+          icon="document"
+          label={t`Invoice`}
+          busy={invoice.isPending}
+          onPress={invoice.mutate}
+          testID="invoice"
+        />
+      ) : null}
       <Failure error={invoice.error} />
     </Screen>
   );

@@ -22,6 +22,7 @@ import {
   space,
   Text,
   useColours,
+  useCrowded,
   useDirection,
   useFormat,
 } from '~/ui';
@@ -63,6 +64,7 @@ export function SupportScreen(): ReactNode {
     useIsFocused(),
     new Date(useNow(10_000)),
   ];
+  const crowded = useCrowded();
   const support = useGet('/support').data;
   const enabled = unlocked && focused;
   const pages = usePages('/support/messages', { enabled });
@@ -83,7 +85,7 @@ export function SupportScreen(): ReactNode {
     <>
       <Failure error={send.error} />
       <Field
-        label={chatOpen ? t`Your message` : t`Leave a message, and we will answer when we open`}
+        label={chatOpen || crowded ? t`Your message` : t`Leave a message, and we will answer when we open`}
         multiline
         maxLength={4_000}
         value={text}

@@ -52,7 +52,13 @@ export function NewWithdrawalScreen(): ReactNode {
     >
       <HaltNotice scope="withdrawals" />
       <HoldNotice />
-      <AmountField amount={amount} label={t`Amount of money`} error={error} autoFocus testID="amount" />
+      <AmountField
+        amount={amount}
+        label={t({ message: 'Amount', context: 'money' })}
+        error={error}
+        autoFocus
+        testID="amount"
+      />
       <Button kind="quiet" label={t`Withdraw all`} onPress={() => amount.set(most)} testID="all" />
       <Facts
         facts={[

@@ -24,7 +24,7 @@ export function WithdrawalScreen(): ReactNode {
           <Receipt
             {...row}
             {...words[row.state]}
-            headline={[t`Amount of money`, format.money(row.amountRial)]}
+            headline={[t({ message: 'Amount', context: 'money' }), format.money(row.amountRial)]}
             facts={[
               [t`Paya cycle`, format.moment(row.cycleAt), 'cycle'],
               [t`Sheba`, format.code(inGroups(row.iban, 4))],
