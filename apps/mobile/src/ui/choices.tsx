@@ -30,6 +30,8 @@ export function Choices<Value extends string>({
   const count = Object.keys(options).length;
   // Two and two, rather than three and one.
   const across = useCrowded() && count === 4 ? 2 : count;
+  // Pairs that stand one above another are halved exactly, unless large text needs the slack.
+  const shared = count === 2 && textScale === 1 ? 99.8 : 90;
   return (
     <View
       role="radiogroup"
@@ -48,7 +50,7 @@ export function Choices<Value extends string>({
           onPress={() => onChange(option)}
           style={({ pressed }) => ({
             flexGrow: chips ? 0 : 1,
-            minWidth: chips ? TARGET : `${90 / across}%`,
+            minWidth: chips ? TARGET : `${shared / across}%`,
             maxWidth: '100%',
             minHeight: TARGET,
             justifyContent: 'center',

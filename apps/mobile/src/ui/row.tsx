@@ -24,7 +24,9 @@ export function Row({ label, hint, value, icon, start, selected, toggle, testID,
   const isFact = !pressable && value !== undefined && !start && !icon;
   const mark = selected === undefined ? 'forward' : toggle ? (selected ? 'on' : 'off') : selected ? 'done' : 'circle';
   const [crowded, markSize] = [useCrowded(), toggle ? 36 : 22];
-  const lead = start ?? (icon && !crowded && <Icon name={icon} colour="goldText" />);
+  // Between a picture and an arrow, large text would have room for one word a line.
+  const above = crowded && pressable ? start : undefined;
+  const lead = above ? undefined : (start ?? (icon && !crowded && <Icon name={icon} colour="goldText" />));
   const taken = use(WidthTaken) + (lead ? (start ? 64 : 24) + space.m : 0) + (pressable ? markSize + space.m : 0);
   const content = (
     <Inline style={{ minHeight: pressable ? 56 : 48, paddingHorizontal: space.l, paddingVertical: space.s }}>
@@ -41,6 +43,7 @@ export function Row({ label, hint, value, icon, start, selected, toggle, testID,
           }}
         >
           <View style={{ flexShrink: 1 }}>
+            {above ? <View style={{ alignSelf: 'flex-start', paddingTop: space.s }}>{above}</View> : null}
             <Text colour={isFact ? 'muted' : 'ink'}>{label}</Text>
             {typeof hint === 'string' ? <Hint>{hint}</Hint> : hint}
           </View>

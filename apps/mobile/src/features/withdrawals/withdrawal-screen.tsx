@@ -34,8 +34,8 @@ export function WithdrawalScreen(): ReactNode {
               <Timeline
                 steps={[
                   [words.queued.title, row.createdAt],
-                  [words.sentToPaya.title, row.sentAt],
-                  [words[row.state === 'returned' ? 'returned' : 'settled'].title, row.concludedAt],
+                  [row.sentAt ? words.sentToPaya.title : t`Goes to the bank`, row.sentAt],
+                  [row.concludedAt ? words[row.state].title : t`Reaches your account`, row.concludedAt],
                 ]}
               />
             )}
