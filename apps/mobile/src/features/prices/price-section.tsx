@@ -31,6 +31,14 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
   const crowded = useCrowded();
   if (!price) return null;
   const notices = [...new Set(price.halts.map(({ notice }) => notice[language]))];
+  const chart = (
+    <Sparkline
+      height={48}
+      label={t`Price chart`}
+      lines={[{ values: price.spark, colour: `${metal}Text` }]}
+      testID={`spark-${metal}`}
+    />
+  );
   return (
     <Section testID={`price-${metal}`}>
       <Pressable
@@ -50,17 +58,9 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
               {price.change24hPercent === null ? null : <Hint>{t`in 24 h`}</Hint>}
             </Inline>
           </View>
-          {crowded ? null : (
-            <View style={{ flex: 1, minWidth: 56 }}>
-              <Sparkline
-                height={48}
-                label={t`Price chart`}
-                lines={[{ values: price.spark, colour: `${metal}Text` }]}
-                testID={`spark-${metal}`}
-              />
-            </View>
-          )}
+          {crowded ? null : <View style={{ flex: 1, minWidth: 56 }}>{chart}</View>}
         </Inline>
+        {crowded ? <Padded style={{ paddingTop: 0 }}>{chart}</Padded> : null}
       </Pressable>
       <Padded style={{ paddingTop: space.m }}>
         <Shares>
