@@ -14,7 +14,7 @@ const styles = themed(({ colours }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: space.m,
   },
 }));
@@ -54,17 +54,17 @@ export const TransactionRow = memo(function TransactionRow({ transaction }: { tr
       style={({ pressed }) => [sheet.row, pressed && sheet.pressed]}
     >
       <View style={sheet.line}>
-        <Text>{label}</Text>
+        <Text fill>{label}</Text>
         {amountRial === null ? null : <Money rial={amountRial} />}
       </View>
       {price ? (
         <View style={sheet.line}>
-          <Hint>{t`${price} a gram`}</Hint>
+          <Hint fill>{t`${price} a gram`}</Hint>
           {status === 'settled' ? <Change percent={changePercent} testID="change" /> : null}
         </View>
       ) : null}
       <View style={sheet.line}>
-        <Text size="caption" colour="muted">
+        <Text fill size="caption" colour="muted">
           {format.moment(transaction.createdAt)}
         </Text>
         {status === 'settled' ? null : (
