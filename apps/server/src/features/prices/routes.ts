@@ -20,8 +20,11 @@ export function routes(api: Api, services: Services): void {
   api.get(
     '/prices',
     route('visitor', 'The current price of each metal', { response: { 200: boardSchema } }),
-    async (_request, reply) =>
-      reply.type('application/json; charset=utf-8').send((await priceBoardOf(services))() as never),
+    async (_request, reply) => {
+      const read = await priceBoardOf(services);
+      reply.type('application/json; charset=utf-8');
+      return read() as never;
+    },
   );
 
   api.get(
