@@ -159,4 +159,6 @@ export const ledgerMigrations: Migrations = {
   '0200_history_filters': `
     create index on transactions (type, id) where type not in ('buy', 'sell');
     create index on transactions (status, id) where status <> 'settled';`,
+  // Savers mostly buy, so sales can be too sparse to find through the primary key.
+  '0211_sales': `create index on transactions (id) where type = 'sell';`,
 };
