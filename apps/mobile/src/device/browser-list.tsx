@@ -19,7 +19,7 @@ type Item = { id: string };
 
 const USUAL_HEIGHT = 97;
 /** Rows come in blocks, so that React has nothing to do on most frames. */
-const BLOCK_ROWS = 8;
+const BLOCK_ROWS = 12;
 const FEWEST_BLOCKS = 5;
 const ROWS_BEFORE_END = 25;
 
@@ -71,8 +71,11 @@ export default function BrowserList(props: ListProps<Item>): ReactNode {
     scrollMargin: headerHeight,
     useFlushSync: false,
   });
-  // A new block is off screen, so React can draw it a little at a time, between frames.
-  const [items, blocks] = [useDeferredValue(props.items), useDeferredValue(list.getVirtualItems())];
+  // React draws a new block a little at a time, between frames, unless it is already wanted on screen.
+  const wanted = list.getVirtualItems();
+  const [items, ready] = [useDeferredValue(props.items), useDeferredValue(wanted)];
+  const onScreen = [list.range?.startIndex, list.range?.endIndex];
+  const blocks = onScreen.every((edge) => ready.some(({ index }) => index === edge)) ? ready : wanted;
 
   // Blocks keep their order while the list moves. At rest they go back into reading order, for Tab and screen readers.
   const first = blocks[0]?.index ?? 0;
