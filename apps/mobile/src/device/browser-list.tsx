@@ -20,7 +20,7 @@ type Item = { id: string };
 const USUAL_HEIGHT = 97;
 /** Rows come in blocks, so that React has nothing to do on most frames. */
 const BLOCK_ROWS = 12;
-const FEWEST_BLOCKS = 5;
+const FEWEST_BLOCKS = 4;
 const ROWS_BEFORE_END = 25;
 
 const scrollerStyle = { flex: '1 1 0', overflowY: 'auto', contain: 'strict', willChange: 'scroll-position' } as const;
