@@ -5,6 +5,7 @@ import {
   Fragment,
   memo,
   type ReactNode,
+  useCallback,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -12,22 +13,29 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ListProps } from './list';
 
 type Item = { id: string };
 
 const USUAL_HEIGHT = 97;
+const LEAST_HEIGHT = 44;
 /** Rows come in blocks, so that React has nothing to do on most frames. */
 const BLOCK_ROWS = 12;
-const FEWEST_BLOCKS = 4;
 const ROWS_BEFORE_END = 25;
 
 const scrollerStyle = { flex: '1 1 0', overflowY: 'auto', contain: 'strict', willChange: 'scroll-position' } as const;
 
-/** The same number each time, so that the block that leaves hands its elements to the block that comes. */
-function blocksAround({ startIndex, endIndex, count }: Range): number[] {
-  const length = Math.min(count, Math.max(FEWEST_BLOCKS, endIndex - startIndex + 3));
+/**
+ * The block that leaves hands its elements to the block that comes. Their number follows the window alone: with
+ * another number, rows on screen would change elements too, under a finger or the keyboard's focus.
+ */
+function blocksFor(windowHeight: number): number {
+  return Math.max(2, Math.ceil(windowHeight / (BLOCK_ROWS * LEAST_HEIGHT))) + 2;
+}
+
+function blocksAround({ startIndex, endIndex, count }: Range, most: number): number[] {
+  const length = Math.min(count, most);
   const first = Math.max(0, Math.min(count - length, Math.ceil((startIndex + endIndex - length) / 2)));
   return Array.from({ length }, (_block, offset) => first + offset);
 }
@@ -63,19 +71,24 @@ const Block = memo(function Block({ items, index, top, renderItem, onHeight }: B
 export default function BrowserList(props: ListProps<Item>): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const most = blocksFor(useWindowDimensions().height);
   const list = useVirtualizer({
     count: Math.ceil(props.items.length / BLOCK_ROWS),
     getScrollElement: () => scroller.current,
-    estimateSize: () => BLOCK_ROWS * USUAL_HEIGHT,
-    rangeExtractor: blocksAround,
+    estimateSize: (index) => Math.min(BLOCK_ROWS, props.items.length - index * BLOCK_ROWS) * USUAL_HEIGHT,
+    rangeExtractor: useCallback((range: Range) => blocksAround(range, most), [most]),
     scrollMargin: headerHeight,
     useFlushSync: false,
   });
-  // React draws a new block a little at a time, between frames, unless it is already wanted on screen.
+  // React draws a new block a little at a time, between frames, unless it is wanted on screen or a block has moved.
   const wanted = list.getVirtualItems();
   const [items, ready] = [useDeferredValue(props.items), useDeferredValue(wanted)];
   const onScreen = [list.range?.startIndex, list.range?.endIndex];
-  const blocks = onScreen.every((edge) => ready.some(({ index }) => index === edge)) ? ready : wanted;
+  const isDrawn = onScreen.every((edge) => ready.some(({ index }) => index === edge));
+  const hasMoved = ready.some((drawn) =>
+    wanted.some(({ index, start }) => index === drawn.index && start !== drawn.start),
+  );
+  const blocks = isDrawn && !hasMoved ? ready : wanted;
 
   // Blocks keep their order while the list moves. At rest they go back into reading order, for Tab and screen readers.
   const first = blocks[0]?.index ?? 0;
