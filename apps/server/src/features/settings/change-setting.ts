@@ -37,7 +37,7 @@ export async function checkedSetting(services: Services, key: string, value: unk
   if (!setting) throw notFound();
   if (setting.schema instanceof z.ZodNumber && !setting.schema.safeParse(value).success)
     throw invalidRequest('value', rangeOf(setting.schema));
-  parseOrRefuse(z.object({ value: setting.schema }), { value });
+  parseOrRefuse(z.object({ value: setting.schema }), { value }, { value: setting.label.fa });
   const reason = value === typedValue(services, setting) ? undefined : await setting.fixed?.(services.db);
   if (reason) throw refuse(422, 'setting_fixed', reason);
   return setting;

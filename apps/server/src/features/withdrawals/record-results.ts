@@ -1,4 +1,4 @@
-import { formatRial } from '@goldsilver/domain/format';
+import { formatNumber, formatRial } from '@goldsilver/domain/format';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { type Caller, defineCommand, inParts, line, type Runner } from '../../ledger/index.ts';
@@ -91,7 +91,7 @@ export const payaReturn = defineApproval({
   input: z.object({ rows: z.array(resultRow), totalRial: field.rial }),
   describe: ({ rows, totalRial }) => ({
     en: `Refund ${formatRial(totalRial, 'en')} that Paya returned (rows: ${rows.length}). ${rows[0]?.note ?? ''}`,
-    fa: `بازگشت ${formatRial(totalRial, 'fa')} برگشتی پایا به کیف پول (${rows.length} ردیف). ${rows[0]?.note ?? ''}`,
+    fa: `بازگشت ${formatRial(totalRial, 'fa')} برگشتی پایا به کیف پول (${formatNumber(rows.length, 'fa')} ردیف). ${rows[0]?.note ?? ''}`,
   }),
   apply: ({ runner }, { rows }, caller) => recordInParts(runner, 'returned', rows, caller),
 });

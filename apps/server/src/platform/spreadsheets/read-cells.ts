@@ -51,7 +51,7 @@ export async function readCells(bytes: Buffer, isHeader: (cells: string[]) => bo
     const cause = (error as Error).message.slice(0, 200);
     throw invalidRequest('file', {
       en: `The file is not readable CSV or xlsx: ${cause}`,
-      fa: `فایل با قالب CSV یا xlsx خوانده نشد: ${cause}`,
+      fa: 'فایل خوانده نشد. آن را دوباره با قالب CSV UTF-8 یا xlsx ذخیره کنید.',
     });
   }
 }
