@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { ProviderFault } from './provider-fault.ts';
 
 export interface Connection {
   url: string;
@@ -10,6 +11,12 @@ interface Call {
   form?: Record<string, string>;
   headers?: Record<string, string>;
 }
+
+/** By the name of the error that `fetch` throws. Any other comes from reading the answer. */
+const persianCauses: Record<string, string> = {
+  TimeoutError: 'سرویس‌دهنده در مهلت مقرر پاسخ نداد',
+  TypeError: 'ارتباط با سرویس‌دهنده برقرار نشد',
+};
 
 /**
  * One call, read by `schema` whatever its HTTP status, since providers put their errors in the body.
@@ -32,7 +39,11 @@ export async function callProvider<Answer>(
     });
     return schema.parse(JSON.parse(await response.text(), keepLongNumbers));
   } catch (error) {
-    throw new Error(`${name} gave no usable answer (${(error as Error).name})`);
+    const cause = (error as Error).name;
+    throw new ProviderFault({
+      en: `${name} gave no usable answer (${cause})`,
+      fa: persianCauses[cause] ?? 'پاسخ سرویس‌دهنده قابل استفاده نبود',
+    });
   }
 }
 

@@ -7,6 +7,7 @@ import type { TransferProvider } from './transfer/index.ts';
 export type * from './gateway/index.ts';
 export type * from './inquiry/index.ts';
 export type * from './price-feed/index.ts';
+export { ProviderFault } from './provider-fault.ts';
 export type * from './sms/index.ts';
 export type * from './transfer/index.ts';
 

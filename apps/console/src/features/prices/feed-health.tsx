@@ -45,7 +45,7 @@ export function FeedHealth(): ReactNode {
                 return (
                   <Warning key={metal} testId="feed-problem">
                     {t`${name}: the feed gave no new price.`}
-                    <Text size="xs" c="dimmed" lang="en">
+                    <Text size="xs" c="dimmed">
                       <bdi>{problem}</bdi>
                     </Text>
                   </Warning>

@@ -25,7 +25,12 @@ const server = useServer({
   }),
 });
 const gold = async () => (await server.visitor.get('/prices')).items[0];
-const problem = async () => (await (await server.operator()).get('/operator/prices')).feeds[0].problem;
+
+async function problem(language = 'en') {
+  const operator = await server.operator();
+  return (await operator.send('GET', '/operator/prices', undefined, { 'accept-language': language })).body.feeds[0]
+    .problem;
+}
 
 test.each([
   ['brsapi', '2030-01-05T09:00:00Z', 900_000, 9_027_000, 8_973_000],
@@ -44,6 +49,7 @@ test('a feed that freezes in market hours goes stale, whether or not its clock m
   source.frozenAt = undefined;
   await server.passSeconds(31 * 60);
   expect([(await gold()).stale, await problem()]).toEqual([true, 'The price has stopped changing']);
+  expect(await problem('fa')).toBe('قیمت منبع مدتی است تغییر نکرده است');
 });
 
 test('a price in another unit is not guessed at', async () => {
@@ -51,6 +57,24 @@ test('a price in another unit is not guessed at', async () => {
   await server.setting('prices.goldSource', 'brsapi');
   await server.passSeconds(61);
   expect([(await gold()).stale, await problem()]).toEqual([true, expect.stringContaining('neither rials nor tomans')]);
+  expect(await problem('fa')).toBe('واحد قیمت سرویس‌دهنده «دلار» است، نه ریال یا تومان');
+});
+
+test("a feed's problem is told in the operator's language, and one stored in English alone still shows", async () => {
+  await server.setting('prices.goldSymbol', 'XAU');
+  await server.passSeconds(61);
+  expect([await problem(), await problem('fa')]).toEqual([
+    'BrsApi has no price for XAU',
+    'سرویس‌دهنده برای نماد \u2066XAU\u2069 قیمتی ندارد',
+  ]);
+  await server.setting('prices.goldSymbol', '');
+
+  feeds.silent = true;
+  await server.passSeconds(61);
+  feeds.silent = false;
+  expect(await problem('fa')).toBe('ارتباط با سرویس‌دهنده برقرار نشد');
+  await server.services.db.updateTable('feed_health').set({ problem_fa: null }).execute();
+  expect(await problem('fa')).toBe('BrsApi gave no usable answer (TypeError)');
 });
 
 test('while the source market is shut, the dealer quotes wider, under a cap', async () => {

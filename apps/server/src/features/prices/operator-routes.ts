@@ -3,7 +3,7 @@ import { metals } from '@goldsilver/domain/money';
 import { z } from 'zod';
 import { done, field, idParams, wire } from '../../platform/api/fields.ts';
 import { importRoute } from '../../platform/api/import-route.ts';
-import { type Api, route, type SignedInOperator } from '../../platform/api/routes.ts';
+import { type Api, languageOf, route, type SignedInOperator } from '../../platform/api/routes.ts';
 import { audited } from '../../platform/audited.ts';
 import { forbidden, notFound } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
@@ -77,7 +77,7 @@ export function operatorRoutes(api: Api, services: Services): void {
   api.get(
     '/operator/prices',
     route(['finance'], 'Feed health, held prices and halts', { response: { 200: deskSchema } }),
-    async () => {
+    async (request) => {
       const health = await db.selectFrom('feed_health').selectAll().execute();
       const held = await db.selectFrom('held_prices').selectAll().where('state', '=', 'held').execute();
       return {
@@ -88,7 +88,7 @@ export function operatorRoutes(api: Api, services: Services): void {
             source: settings.get(sourceOf[metal]),
             checkedAt: row?.checked_at.toISOString() ?? null,
             changedAt: row?.changed_at?.toISOString() ?? null,
-            problem: row?.problem ?? null,
+            problem: (languageOf(request) === 'fa' ? row?.problem_fa : null) ?? row?.problem ?? null,
           };
         }),
         held: held.map((row) => ({

@@ -1,4 +1,5 @@
 import { addDays, isOpenAt, MINUTE_MS, tehranDay, tehranTime } from '@goldsilver/domain/calendar';
+import type { Text } from '@goldsilver/domain/format';
 import {
   divideRounded,
   type Metal,
@@ -11,6 +12,7 @@ import {
 import type { Job } from '../../platform/jobs.ts';
 import { loadWorkingDays } from '../calendar/index.ts';
 import type { Services } from '../feature.ts';
+import { describeProblem, frozenPrice, noKey, noSymbol } from './feed-problems.ts';
 import { loadMarket } from './market.ts';
 import { offerPrice } from './publish-price.ts';
 import * as rules from './settings.ts';
@@ -55,24 +57,24 @@ async function readFeed(services: Services, metal: Metal, source: string): Promi
     metal,
     source_price: before?.source_price ?? null,
     changed_at: before?.changed_at ?? null,
-    problem: null as string | null,
   };
+  let problem: Text | undefined;
   try {
     const feed = providers.priceFeeds.find(({ name }) => name === source);
     const symbol = settings.get(symbolOf[metal]) || (metal === 'gold' && feed?.goldSymbol);
-    if (!feed || !symbol) throw new Error(feed ? 'No symbol is set' : `${source} has no key`);
+    if (!feed || !symbol) throw feed ? noSymbol() : noKey(source);
     const { price, at } = await feed.read(symbol);
     if (price !== health.source_price || !health.changed_at)
       Object.assign(health, { source_price: price, changed_at: clock.now() });
     else if (clock.now().getTime() - health.changed_at.getTime() > settings.get(rules.frozenAfterMinutes) * MINUTE_MS)
-      throw new Error('The price has stopped changing');
+      throw frozenPrice();
     const last = (await loadMarket(db))[metal];
     if (!last || at > last.at)
       await offerPrice(services, { metal, at, ...quoteAround(price, settings.get(rules.spread)) });
   } catch (error) {
-    health.problem = (error as Error).message;
+    problem = describeProblem(error as Error);
   }
-  const row = { ...health, checked_at: clock.now() };
+  const row = { ...health, problem: problem?.en ?? null, problem_fa: problem?.fa ?? null, checked_at: clock.now() };
   await db
     .insertInto('feed_health')
     .values(row)

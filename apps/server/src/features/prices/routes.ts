@@ -64,7 +64,7 @@ export function routes(api: Api, services: Services): void {
       if (settings.get(sourceOf[body.metal]) !== 'push')
         throw forbidden({
           en: `The source of ${body.metal} is not set to push.`,
-          fa: 'منبع قیمت این فلز روی push تنظیم نشده است.',
+          fa: 'منبع قیمت این فلز روی «سامانهٔ داخلی» تنظیم نشده است.',
         });
       return { state: await offerPrice(services, body) };
     },

@@ -54,6 +54,8 @@ declare module '../../platform/database/tables.ts' {
       source_price: PricePerGram | null;
       changed_at: Date | null;
       problem: string | null;
+      /** Null beside a problem that was stored in English alone. */
+      problem_fa: string | null;
     };
     closed_market_trades: { closed_since: Date; user_id: string; value_rial: Rial };
   }
@@ -112,4 +114,5 @@ export const migrations: Migrations = {
       value_rial bigint not null,
       primary key (closed_since, user_id)
     );`,
+  '0220_feed_problem_fa': 'alter table feed_health add column problem_fa text;',
 };

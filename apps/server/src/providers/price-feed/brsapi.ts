@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { type Connection, callProvider } from '../call-provider.ts';
+import { ProviderFault } from '../provider-fault.ts';
 import type { PriceFeed } from './index.ts';
+import { noPrice } from './no-price.ts';
 import { sourceFigure } from './source-figure.ts';
 
 const RIALS_IN = new Map([
@@ -23,9 +25,13 @@ export function brsapi(options: Connection & { apiKey: string }): PriceFeed {
         answer,
       );
       const { data } = item.safeParse(gold.find((candidate) => candidate.symbol === symbol));
-      if (!data) throw new Error(`BrsApi has no price for ${symbol}`);
+      if (!data) throw noPrice('BrsApi', symbol);
       const rials = RIALS_IN.get(data.unit);
-      if (!rials) throw new Error(`BrsApi prices ${symbol} in ${data.unit}, which is neither rials nor tomans`);
+      if (!rials)
+        throw new ProviderFault({
+          en: `BrsApi prices ${symbol} in ${data.unit}, which is neither rials nor tomans`,
+          fa: `واحد قیمت سرویس‌دهنده «${data.unit}» است، نه ریال یا تومان`,
+        });
       return { price: BigInt(Math.round(data.price * rials)), at: new Date(data.time_unix * 1_000) };
     },
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type Connection, callProvider } from '../call-provider.ts';
 import type { PriceFeed } from './index.ts';
+import { noPrice } from './no-price.ts';
 import { sourceFigure } from './source-figure.ts';
 
 const RIALS_IN_TOMAN = 10;
@@ -19,7 +20,7 @@ export function navasan(options: Connection & { apiKey: string }): PriceFeed {
           answer,
         )
       )[symbol];
-      if (!item) throw new Error(`Navasan has no price for ${symbol}`);
+      if (!item) throw noPrice('Navasan', symbol);
       return { price: BigInt(Math.round(item.value * RIALS_IN_TOMAN)), at: new Date(item.timestamp * 1_000) };
     },
   };
