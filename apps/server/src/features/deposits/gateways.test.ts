@@ -171,6 +171,16 @@ describe("SEP's receipt", () => {
     expect(await state()).toBe('settled 50000000');
   });
 
+  test('is asked about among at most five, however many are forged while the gateway is silent', async () => {
+    const { id, state } = await start();
+    pay(id, rightly);
+    const forged = Array.from({ length: 12 }, (_, index) => [id, { token: 'x', paid: { receipt: `piled-${index}` } }]);
+    await whileSilent([id], ...forged);
+    await server.passSeconds(60);
+    const asked = mocks.sep.calls.map(({ body }) => body.RefNum).filter((receipt) => receipt?.startsWith('piled-'));
+    expect([new Set(asked).size, await state()]).toEqual([4, 'settled 50000000']);
+  });
+
   test('is followed up even when it comes after an operator closed the deposit', async () => {
     const { id, state } = await start();
     await (await server.operator()).post(`/operator/deposits/${id}/close`, { reason: 'Unpaid', reverse: false });

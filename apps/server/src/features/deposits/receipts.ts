@@ -1,6 +1,9 @@
 import type { Db } from '../../platform/database/tables.ts';
 import type { GatewayName } from '../../providers/index.ts';
 
+/** One payment has one receipt. Forged ones pile up only while the gateway is silent, and each costs a call. */
+const MOST_UNANSWERED = 5;
+
 /** A receipt belongs to the first deposit that names it, so that it cannot be credited to one and refunded from another. */
 export async function claimReceipt(db: Db, depositId: string, gateway: GatewayName, receipt: string): Promise<boolean> {
   const owner = await db
@@ -12,9 +15,21 @@ export async function claimReceipt(db: Db, depositId: string, gateway: GatewayNa
   return owner.deposit_id === depositId;
 }
 
-export async function listReceipts(db: Db, depositId: string): Promise<string[]> {
+async function listReceipts(db: Db, depositId: string): Promise<string[]> {
   const rows = await db.selectFrom('deposit_receipts').select('receipt').where('deposit_id', '=', depositId).execute();
   return rows.map(({ receipt }) => receipt);
+}
+
+/** Stores a callback's receipt, and gives all the deposit's. One past the limit is never verified, so the bank refunds it. */
+export async function receiptsToVerify(
+  db: Db,
+  depositId: string,
+  gateway: GatewayName,
+  named?: string,
+): Promise<string[]> {
+  if (named && (await listReceipts(db, depositId)).length < MOST_UNANSWERED)
+    await claimReceipt(db, depositId, gateway, named);
+  return listReceipts(db, depositId);
 }
 
 export async function forgetReceipt(db: Db, depositId: string, receipt: string): Promise<void> {

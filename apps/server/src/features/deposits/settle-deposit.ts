@@ -10,7 +10,7 @@ import type { Payment, PaymentGateway, Verdict } from '../../providers/index.ts'
 import type { Services } from '../feature.ts';
 import { creditDeposit, failDeposit } from './conclude-deposit.ts';
 import { gatewayOf } from './read-deposit.ts';
-import { claimReceipt, forgetReceipt, listReceipts } from './receipts.ts';
+import { claimReceipt, forgetReceipt, receiptsToVerify } from './receipts.ts';
 import type { Deposit } from './tables.ts';
 
 /** A deposit that no gateway opened was never shown to the payer. */
@@ -85,9 +85,7 @@ export async function settleDeposit(
   if (!token || !gateway || deposit.status === 'settled') return;
 
   // Verifying takes the money. The receipt is stored first, so that the sweep can finish whatever is cut short.
-  const named = gateway.receiptIn?.(callback);
-  if (named) await claimReceipt(db, id, gateway.name, named);
-  const receipts = gateway.receiptIn ? await listReceipts(db, id) : [];
+  const receipts = gateway.receiptIn ? await receiptsToVerify(db, id, gateway.name, gateway.receiptIn(callback)) : [];
   const states = await pMap(
     receipts.length > 0 ? receipts : [undefined],
     (receipt) => verifyPayment(services, deposit, gateway, { token, amountRial, receipt }),
