@@ -8,7 +8,7 @@ import { getOwned } from '../../platform/api/own-routes.ts';
 import { sameText } from '../../platform/keyring.ts';
 import { alreadyDecided, invalidRequest, type Refusal, refuse } from '../../platform/refusal.ts';
 import { loadFreeze } from '../identity/index.ts';
-import { barsNamedIn, loadSerials, releaseFromCustody, type Serials } from '../vault/index.ts';
+import { findBarsNamedIn, releaseFromCustody } from '../vault/index.ts';
 import type { Delivery } from './tables.ts';
 
 export const moveRequest = z.discriminatedUnion('state', [
@@ -39,7 +39,7 @@ const steps: Record<Move['state'], { from: Delivery['state'][]; title: Text }> =
 /** Its answer is only the state, since an operator must never see the hand-over code. */
 export const moveDelivery = defineCommand<
   { id: string; userId: string; move: Move },
-  [Delivery, Refusal | undefined, Serials],
+  [Delivery, Refusal | undefined, string[]],
   Pick<Delivery, 'id' | 'state'>
 >({
   name: 'delivery.move',
@@ -49,11 +49,11 @@ export const moveDelivery = defineCommand<
     Promise.all([
       getOwned(db, 'deliveries', input.id, input.userId),
       loadFreeze(db, input.userId),
-      input.move.state === 'shipped' ? loadSerials(db) : new Map(),
+      input.move.state === 'shipped' ? findBarsNamedIn(db, input.move.serials) : [],
     ]),
   decide({ id, userId, move }, decision) {
     const { changes, now } = decision;
-    const [delivery, frozen, inVault] = decision.loaded;
+    const [delivery, frozen, serials] = decision.loaded;
     const { metal, fee_rial } = delivery;
     const { state } = move;
     if (!steps[state].from.includes(delivery.state)) return alreadyDecided();
@@ -79,7 +79,7 @@ export const moveDelivery = defineCommand<
         userId,
         metal,
         milligrams,
-        serials: barsNamedIn(move.serials, inVault),
+        serials,
         receipt: trackingNumber(id),
       });
       changes.post('delivery_fee', [line.wallet(userId, -fee_rial), line.dealer('fees', 'rial', fee_rial)]);

@@ -1,7 +1,9 @@
 import type { Metal, Milligrams } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
 import type { BooksRules } from '../../ledger/index.ts';
+import { fillKeys } from '../../platform/database/fill-keys.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
+import { referenceKey } from './references.ts';
 
 export const transferStates = ['pending', 'done', 'failed'] as const;
 
@@ -20,7 +22,8 @@ export interface Transfer {
 
 declare module '../../platform/database/tables.ts' {
   interface Tables {
-    transfers: Transfer;
+    /** Only a transfer in has a `reference_key`. */
+    transfers: Transfer & { reference_key: string | null };
   }
 }
 
@@ -40,6 +43,15 @@ export const migrations: Migrations = {
     create index on transfers (user_id, id);
     create index on transfers (id) where state = 'pending';
     create unique index one_credit_for_each_reference on transfers (external_ref) where recipient_code is null;`,
+  '0101_reference_keys': [
+    'alter table transfers add reference_key text',
+    fillKeys('transfers', 'external_ref', 'reference_key', referenceKey),
+    `update transfers set reference_key = null where recipient_code is not null;
+    update transfers later set reference_key = null
+      where exists (select from transfers where reference_key = later.reference_key and id < later.id);
+    drop index one_credit_for_each_reference;
+    create unique index one_credit_for_each_reference on transfers (reference_key);`,
+  ],
 };
 
 export const books: BooksRules = {

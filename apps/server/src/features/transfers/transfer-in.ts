@@ -5,36 +5,25 @@ import { toLatinDigits } from '@goldsilver/domain/typing';
 import { z } from 'zod';
 import { type Caller, defineCommand, line, systemCaller } from '../../ledger/index.ts';
 import { field, typed } from '../../platform/api/fields.ts';
-import type { Db } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/jobs.ts';
 import { refuse } from '../../platform/refusal.ts';
 import type { IncomingTransfer } from '../../providers/index.ts';
 import { defineApproval, type Services } from '../feature.ts';
 import { findUserByPhone } from '../identity/index.ts';
 import { loadMarket, type Market } from '../prices/index.ts';
-
-async function isCredited(db: Db, externalRef: string): Promise<boolean> {
-  return (
-    (await db
-      .selectFrom('transfers')
-      .select('id')
-      .where('external_ref', '=', externalRef)
-      .where('recipient_code', 'is', null)
-      .executeTakeFirst()) !== undefined
-  );
-}
+import { findCredited, referenceKey } from './references.ts';
 
 /** It is backed from the dealer's unsold metal, like a purchase, and costs the sell price on arrival so that it shows no profit. */
-const creditTransfer = defineCommand<IncomingTransfer & { userId: string }, [boolean, Market], null>({
+const creditTransfer = defineCommand<IncomingTransfer & { userId: string }, [string | undefined, Market], null>({
   name: 'transfers.credit',
   guard: 'verified',
   customers: ({ userId }) => [userId],
-  load: (db, [{ input }]) => Promise.all([isCredited(db, input.externalRef), loadMarket(db)]),
+  load: (db, [{ input }]) => Promise.all([findCredited(db, input.externalRef), loadMarket(db)]),
   decide({ userId, metal, milligrams, externalRef }, { loaded: [credited, market], changes, now }) {
     if (credited)
       return refuse(422, 'already_credited', {
-        en: 'That reference was already credited.',
-        fa: 'انتقالی با این شناسه پیش‌تر ثبت شده است.',
+        en: `That reference was already credited, as ${credited}.`,
+        fa: `این انتقال پیش‌تر با شناسهٔ ${credited} ثبت شده است.`,
       });
     const price = market[metal]?.sell;
     if (!price)
@@ -49,7 +38,13 @@ const creditTransfer = defineCommand<IncomingTransfer & { userId: string }, [boo
       line.holding(userId, metal, milligrams, { costRial: worth(milligrams, price) }),
       line.dealer('free_metal', metal, -milligrams),
     ]);
-    changes.insert('transfers', { ...shared, external_ref: externalRef, state: 'done', created_at: now });
+    changes.insert('transfers', {
+      ...shared,
+      external_ref: externalRef,
+      reference_key: referenceKey(externalRef),
+      state: 'done',
+      created_at: now,
+    });
     changes.record({ ...shared, type: 'transferIn', status: 'settled', price });
     const body = {
       en: `${formatGrams(milligrams, 'en')} of ${metal} was added to your account.`,
@@ -82,7 +77,8 @@ export const receiveTransfers: Job<Services> = {
   everySeconds: 60,
   async run(services) {
     for (const transfer of await services.providers.transfer.receive()) {
-      if (await isCredited(services.db, transfer.externalRef)) continue;
+      // Another spelling goes on to be refused, so that the log tells of it.
+      if ((await findCredited(services.db, transfer.externalRef)) === transfer.externalRef) continue;
       await credit(services, transfer, systemCaller()).catch((err) =>
         services.log.warn({ err, reference: transfer.externalRef }, 'a transfer in waits'),
       );

@@ -114,7 +114,8 @@ describe('run by operators', () => {
       await record('1'),
       await record('1'),
       await record('1', 'Z-۲'),
+      await record('1', 'z 2'),
       (await balances(trader)).gold,
-    ]).toEqual(['failed', 'applied', 'failed', 'failed', '1.000']);
+    ]).toEqual(['failed', 'applied', 'failed', 'failed', 'failed', '1.000']);
   });
 });

@@ -1,28 +1,39 @@
 import type { Text } from '@goldsilver/domain/format';
 import { toLatinDigits } from '@goldsilver/domain/typing';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../platform/database/tables.ts';
 
+function barsWhere(condition: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`select * from (select distinct on (serial) * from vault_movements where ${condition} order by serial, id desc) latest where milligrams > 0`;
+}
+
 /** The numbered bars that are in the vault now. */
-export const barsInVault = sql`select * from (select distinct on (serial) * from vault_movements where serial is not null order by serial, id desc) latest where milligrams > 0`;
+export const barsInVault = barsWhere(sql`serial is not null`);
 
 /** The same however a serial number's digits, letter case and spaces are typed. */
 export function serialKey(serial: string): string {
   return toLatinDigits(serial).replace(/\s/g, '').toUpperCase();
 }
 
-/** The serial number of each bar in the vault as it was recorded, by its `serialKey`. */
+/** Serial numbers of bars in the vault as they were recorded, by their `serialKey`. */
 export type Serials = Map<string, string>;
 
-export async function loadSerials(db: Db): Promise<Serials> {
-  const { rows } = await sql<{ serial: string }>`select serial from (${barsInVault}) bars`.execute(db);
+/** Those of `typed` that are in the vault. */
+export async function loadSerials(db: Db, typed: string[]): Promise<Serials> {
+  const bars = barsWhere(sql`serial_key = any(${typed.map(serialKey)}::text[])`);
+  const { rows } = await sql<{ serial: string }>`select serial from (${bars}) bars`.execute(db);
   return new Map(rows.map(({ serial }) => [serialKey(serial), serial]));
 }
 
 /** The vault's bars in a typed list. A space separates two serials, unless a bar has it in its own. */
-export function barsNamedIn(list: string, inVault: Serials): string[] {
+export async function findBarsNamedIn(db: Db, list: string): Promise<string[]> {
+  const parts = list.split(/[,،;؛\n]/).map((whole) => ({ whole, words: whole.split(/\s+/) }));
+  const inVault = await loadSerials(
+    db,
+    parts.flatMap(({ whole, words }) => [whole, ...words]),
+  );
   const find = (serial: string): string | undefined => inVault.get(serialKey(serial));
-  return list.split(/[,،;؛\n]/).flatMap((part) => find(part) ?? part.split(/\s+/).flatMap((word) => find(word) ?? []));
+  return parts.flatMap(({ whole, words }) => find(whole) ?? words.flatMap((word) => find(word) ?? []));
 }
 
 export function alreadyInVault(serial: string): Text {

@@ -6,7 +6,7 @@ import { routes } from './routes.ts';
 import { lowStock, silverFineness } from './settings.ts';
 import { books, migrations } from './tables.ts';
 
-export { barsInVault, barsNamedIn, loadSerials, type Serials } from './bars.ts';
+export { barsInVault, findBarsNamedIn } from './bars.ts';
 export { moveMetal, recordMovement, releaseFromCustody } from './move-metal.ts';
 export { readCover } from './read-cover.ts';
 export { coverSchema, coverView, purityColumn, weightColumn } from './routes.ts';

@@ -27,7 +27,8 @@ export type MovementRequest = z.output<typeof movementRequest>;
 
 /** Writes the vault's own record of a movement. The caller posts the other side of `vault`. */
 export function recordMovement(changes: Changes, movement: Omit<Movement, 'id' | 'at'>): void {
-  changes.insert('vault_movements', { id: changes.newId(), at: changes.now, ...movement });
+  const serial_key = movement.serial && serialKey(movement.serial);
+  changes.insert('vault_movements', { id: changes.newId(), at: changes.now, ...movement, serial_key });
 }
 
 /**
@@ -38,10 +39,13 @@ export const moveMetal = defineCommand<MovementRequest[], Serials, { movements: 
   name: 'vault.move',
   guard: 'spend',
   customers: () => [],
-  async load(db) {
+  async load(db, [{ input }]) {
     await sql`select pg_advisory_xact_lock(hashtextextended('vault movements', 0)),
       set_config('idle_in_transaction_session_timeout', '20s', true)`.execute(db);
-    return loadSerials(db);
+    return loadSerials(
+      db,
+      input.flatMap(({ serial }) => serial ?? []),
+    );
   },
   decide(movements, { loaded: inVault, changes, settings }) {
     const net = { gold: { milligrams: 0n, cost: 0n }, silver: { milligrams: 0n, cost: 0n } };

@@ -132,7 +132,10 @@ export function routes(api: Api, services: Services): void {
       },
     },
     async check(table) {
-      const inVault = await loadSerials(services.db);
+      const inVault = await loadSerials(
+        services.db,
+        table.rows.map(({ serial }) => serial),
+      );
       return sift(
         siftRepeats(table, 'serial', ({ serial }) => serialKey(serial)),
         ({ serial }) =>

@@ -7,5 +7,7 @@ export interface Tables {}
 /** The database, a transaction, or a batch's connection: queries do not care which. */
 export type Db = Kysely<Tables>;
 
-/** SQL by a name that starts with its four-digit place in the order. A released migration never changes. */
-export type Migrations = Record<string, string>;
+export type MigrationStep = string | ((db: Db) => Promise<void>);
+
+/** SQL, or steps of SQL and code, by a name that starts with its four-digit place in the order. A released migration never changes. */
+export type Migrations = Record<string, string | MigrationStep[]>;
