@@ -48,13 +48,14 @@ test.each(['format-1'])('the stored database of %s opens whole', async (format) 
     expect(await operator.get(`/operator/books/${audit}`)).toEqual({ ok: true, problems: [] });
 });
 
-test('references and serials that were stored as typed are known in any spelling, and two spellings both stay', async () => {
+test('references, serials and codes that were stored as typed all stay, and are known in any spelling', async () => {
   const server = await openStored(
     'format-1',
     `insert into transfers select gen_random_uuid(), user_id, metal, 1, null, reference, 'done', null, created_at
       from transfers, unnest(array['z-۷', 'z ۷']) reference;
     insert into vault_movements select gen_random_uuid(), 'gold', size, 1000, 750, serial, 'Sample', 0, now()
-      from (values (1000, 'ab ۱۲'), (-1000, null)) bars (size, serial)`,
+      from (values (1000, 'ab ۱۲'), (-1000, null)) bars (size, serial);
+    insert into bank_movements values (gen_random_uuid(), 'capital_in', 0, '2027-01-01', 'c-۹')`,
   );
   const [operator, { phone }] = [await server.operator(), await server.trader()];
   const outcome = async (path, body) => {
@@ -70,4 +71,15 @@ test('references and serials that were stored as typed are known in any spelling
     await outcome('transfers', { ...transfer, externalRef: items.find((sent) => sent.recipientCode).externalRef }),
     await outcome('vault/movements', { ...bar, serial: 'AB12' }),
   ]).toEqual([3, expect.stringMatching(/already credited, as z.۷/), 'applied', 'Bar AB12 is already in the vault.']);
+
+  const capital = { kind: 'capital_in', amountRial: '1', day: '2027-01-01', reference: 'C9' };
+  expect((await operator.refused('/operator/books/bank', capital)).code).toBe('already_recorded');
+  const products = await operator.get('/operator/products');
+  const { id: _id, stock: _stock, active: _active, sku, purity, ...product } = products.items[0];
+  await operator.post('/operator/products', {
+    ...product,
+    purity: Number(purity),
+    sku: [...sku.toLowerCase()].join(' '),
+  });
+  expect(await operator.get('/operator/products')).toEqual(products);
 });

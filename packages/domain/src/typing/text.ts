@@ -11,6 +11,16 @@ export function compact(text: string): string {
   return toLatinDigits(text).replace(/[\s\u200c\u2010-\u2015\u2212()_.-]/g, '');
 }
 
+/** The same however a serial number's or product code's digits, letter case and spaces are typed. */
+export function codeKey(code: string): string {
+  return toLatinDigits(code).replace(/\s/g, '').toUpperCase();
+}
+
+/** The same however a payment's reference is typed, dashes and dots included. */
+export function referenceKey(reference: string): string {
+  return codeKey(compact(reference));
+}
+
 /** Persian letters for Arabic ones, and single spaces. Half-spaces stay. */
 export function normaliseName(text: string): string {
   return text

@@ -74,4 +74,6 @@ export const fields = new Map<string, { kind: FieldKind; label: Text }>(
 );
 
 /** Keys that mean nothing to a reader, or that the row says elsewhere. A hand-over code is not for operators to read. */
-export const unshown = new Set('user_id userId picture_id video messageId typed_by last_sell row code'.split(' '));
+export const unshown = new Set(
+  'user_id userId picture_id sku_key video messageId typed_by last_sell row code'.split(' '),
+);

@@ -1,4 +1,5 @@
 import type { Text } from '@goldsilver/domain/format';
+import { referenceKey } from '@goldsilver/domain/typing';
 import { z } from 'zod';
 import { type DealerAccount, defineCommand, line } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
@@ -29,24 +30,26 @@ const otherSides: Record<(typeof bankMovementKinds)[number], [DealerAccount, 1n 
   vat_paid: ['vat', -1n],
 };
 
-export const recordBankMovement = defineCommand<z.output<typeof bankMovementRequest>, boolean, { id: string }>({
+export const recordBankMovement = defineCommand<
+  z.output<typeof bankMovementRequest>,
+  { reference: string } | undefined,
+  { id: string }
+>({
   name: 'reports.bankMovement',
   guard: 'spend',
   locksTotals: true,
-  load: async (db, [{ input }]) =>
-    (
-      await db
-        .selectFrom('bank_movements')
-        .select('id')
-        .where('kind', '=', input.kind)
-        .where('reference', '=', input.reference)
-        .execute()
-    ).length > 0,
+  load: (db, [{ input }]) =>
+    db
+      .selectFrom('bank_movements')
+      .select('reference')
+      .where('kind', '=', input.kind)
+      .where('reference_key', '=', referenceKey(input.reference))
+      .executeTakeFirst(),
   decide(movement, { loaded: known, changes }) {
     if (known)
       return refuse(422, 'already_recorded', {
-        en: 'That reference is already recorded.',
-        fa: 'این شمارهٔ سند پیش‌تر ثبت شده است.',
+        en: `That reference is already recorded, as ${known.reference}.`,
+        fa: `این سند پیش‌تر با شمارهٔ ${known.reference} ثبت شده است.`,
       });
     const { kind, amountRial, day, reference } = movement;
     const [id, [account, inward]] = [changes.newId(), otherSides[kind]];
@@ -55,7 +58,14 @@ export const recordBankMovement = defineCommand<z.output<typeof bankMovementRequ
       [line.dealer('bank', 'rial', -inward * amountRial), line.dealer(account, 'rial', inward * amountRial)],
       id,
     );
-    changes.insert('bank_movements', { id, kind, amount_rial: amountRial, day, reference });
+    changes.insert('bank_movements', {
+      id,
+      kind,
+      amount_rial: amountRial,
+      day,
+      reference,
+      reference_key: referenceKey(reference),
+    });
     changes.audit = { subjectId: id, after: movement };
     return { id };
   },

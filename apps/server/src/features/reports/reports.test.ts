@@ -54,10 +54,11 @@ test("the daily close lists a gateway's unsettled deposits until the settlement 
   expect(await differences()).toEqual(['700000', '0', '0.000', '0.000']);
   const settlement = { kind: 'gateway_settlement', amountRial: '700000', day: '2032-05-03', reference: 'S-1' };
   await operator.post('/operator/books/bank', settlement);
-  expect([(await operator.refused('/operator/books/bank', settlement)).code, (await differences())[0]]).toEqual([
-    'already_recorded',
-    '0',
-  ]);
+  for (const reference of ['S-1', 's ۱'])
+    expect((await operator.refused('/operator/books/bank', { ...settlement, reference })).code).toBe(
+      'already_recorded',
+    );
+  expect((await differences())[0]).toBe('0');
   expect((await operator.get('/operator/books/close?day=2032-05-03&format=csv')).split('\r\n').slice(1, 4)).toEqual([
     `"Deposits credited, against the gateways' settlements",700000,700000,0`,
     'Sandbox gateway,700000,,',

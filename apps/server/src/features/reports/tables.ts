@@ -1,5 +1,7 @@
 import type { Day } from '@goldsilver/domain/calendar';
 import type { Rial } from '@goldsilver/domain/money';
+import { referenceKey } from '@goldsilver/domain/typing';
+import { fillKeys } from '../../platform/database/fill-keys.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 
 export const bankMovementKinds = ['gateway_settlement', 'capital_in', 'capital_out', 'expense', 'vat_paid'] as const;
@@ -12,6 +14,7 @@ declare module '../../platform/database/tables.ts' {
       amount_rial: Rial;
       day: Day;
       reference: string;
+      reference_key: string;
     };
     books_checks: { day: Day; ok: boolean };
     daily_trading: { day: Day; volume_rial: Rial; commission_rial: Rial; counted_until: Date };
@@ -26,4 +29,9 @@ export const migrations: Migrations = {
 
     create table books_checks (day date primary key, ok boolean not null);
     create table daily_trading (day date primary key, volume_rial bigint not null, commission_rial bigint not null, counted_until timestamptz not null);`,
+  '0171_bank_reference_keys': [
+    'alter table bank_movements add reference_key text',
+    fillKeys('bank_movements', 'reference', 'reference_key', referenceKey),
+    'alter table bank_movements alter reference_key set not null; create index on bank_movements (reference_key);',
+  ],
 };

@@ -10,7 +10,7 @@ import { MAX_PHOTO_MEGABYTES, reencodePicture } from '../../platform/files/pictu
 import { notFound } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { importCatalogueRoute } from './import-catalogue.ts';
-import { productRequest, savePicture, saveProduct } from './save-products.ts';
+import { findProduct, productRequest, savePicture, saveProduct } from './save-products.ts';
 
 const PICTURE_PIXELS = 900;
 const pictureForm = z.object({ file: fileField });
@@ -45,7 +45,7 @@ export function catalogueRoutes(api: Api, services: Services): void {
     route(['fulfilment'], 'Add a product, or change the one with its code', { body: productRequest, response: done }),
     ({ body, operator }) =>
       audited(services, operator, 'store.saveProduct', async (trx, now) => ({
-        before: await trx.selectFrom('products').selectAll().where('sku', '=', body.sku).executeTakeFirst(),
+        before: await findProduct(trx, body.sku),
         subjectId: await saveProduct(trx, body, now),
         after: body,
       })),

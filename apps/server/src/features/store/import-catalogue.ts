@@ -1,5 +1,5 @@
 import { fromGrams } from '@goldsilver/domain/money';
-import { type Parsed, parseRial, understood } from '@goldsilver/domain/typing';
+import { codeKey, type Parsed, parseRial, understood } from '@goldsilver/domain/typing';
 import type { z } from 'zod';
 import { importRoute } from '../../platform/api/import-route.ts';
 import type { Api } from '../../platform/api/routes.ts';
@@ -66,7 +66,7 @@ export function importCatalogueRoute(api: Api, services: Services): void {
         if ('error' in result) faults.set(row, result.error);
       });
       return sift(
-        siftRepeats(table, 'sku', ({ sku }) => sku),
+        siftRepeats(table, 'sku', ({ sku }) => codeKey(sku)),
         (row) => {
           const fault = faults.get(row);
           return fault && { column: String(fault.figures.field), code: 'invalid', text: fault.text };

@@ -94,3 +94,32 @@ test('the catalogue exports, and imports again from that file', async () => {
   expect(await operator.post('/operator/products/import', form({ file }))).toMatchObject({ problems: [], rowCount: 6 });
   expect(await operator.get('/operator/products')).toEqual(before);
 });
+
+test('a code in other digits or letter case names the same product, in a form and in a file', async () => {
+  const operator = await server.operator('fulfilment');
+  const ring = {
+    titleFa: 'انگشتر نمونه',
+    titleEn: 'Sample ring',
+    kind: 'jewellery',
+    metal: 'gold',
+    weightGrams: '3',
+    purity: 750,
+    makingFeeRial: '0',
+  };
+  const upload = (...codes) => {
+    const rows = codes.map((code) => [code, ...Object.values(ring), 9].join());
+    const file = Buffer.from(
+      ['Code,Persian title,English title,Kind,Metal,Weight,Purity,Making fee,Stock', ...rows].join('\n'),
+    );
+    return operator.send('POST', '/operator/products/import', form({ file }));
+  };
+  await operator.post('/operator/products', { ...ring, sku: 'Ring-7', stock: 1 });
+  await operator.post('/operator/products', { ...ring, sku: 'ring-۷', stock: 2 });
+  await upload('RING-٧');
+  expect(JSON.stringify((await upload('R-8', 'r-۸')).body)).toContain('repeated');
+  const { items } = await operator.get('/operator/products');
+  expect(items.filter(({ titleEn }) => titleEn === ring.titleEn)).toMatchObject([
+    { sku: 'R-8' },
+    { sku: 'Ring-7', stock: '9' },
+  ]);
+});

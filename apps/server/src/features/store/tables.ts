@@ -1,8 +1,10 @@
 import type { Text } from '@goldsilver/domain/format';
 import type { Metal, Milligrams, Rial } from '@goldsilver/domain/money';
+import { codeKey } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
 import type { BooksRules } from '../../ledger/index.ts';
 import type { Timeline } from '../../platform/api/fields.ts';
+import { fillKeys } from '../../platform/database/fill-keys.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 import type { Address } from '../addresses/index.ts';
 
@@ -12,6 +14,7 @@ export const storeOrderStates = ['paid', 'packed', 'shipped', 'delivered', 'canc
 export interface Product {
   id: string;
   sku: string;
+  sku_key: string;
   title: Text;
   kind: (typeof productKinds)[number];
   metal: Metal;
@@ -101,6 +104,11 @@ export const migrations: Migrations = {
       paid_cost_rial bigint not null,
       primary key (order_id, product_id)
     );`,
+  '0121_product_keys': [
+    'alter table products add sku_key text',
+    fillKeys('products', 'sku', 'sku_key', codeKey),
+    'alter table products alter sku_key set not null; create index on products (sku_key);',
+  ],
 };
 
 /** Metal that customers have paid for goods not yet shipped. It is still owed to them. */

@@ -1,9 +1,9 @@
 import type { Metal, Milligrams } from '@goldsilver/domain/money';
+import { referenceKey } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
 import type { BooksRules } from '../../ledger/index.ts';
 import { fillKeys } from '../../platform/database/fill-keys.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
-import { referenceKey } from './references.ts';
 
 export const transferStates = ['pending', 'done', 'failed'] as const;
 

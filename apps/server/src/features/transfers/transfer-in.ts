@@ -1,17 +1,27 @@
 import { formatGrams, metalName } from '@goldsilver/domain/format';
 import { parsePhone } from '@goldsilver/domain/identifiers';
 import { worth } from '@goldsilver/domain/money';
-import { toLatinDigits } from '@goldsilver/domain/typing';
+import { referenceKey, toLatinDigits } from '@goldsilver/domain/typing';
 import { z } from 'zod';
 import { type Caller, defineCommand, line, systemCaller } from '../../ledger/index.ts';
 import { field, typed } from '../../platform/api/fields.ts';
+import type { Db } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/jobs.ts';
 import { refuse } from '../../platform/refusal.ts';
 import type { IncomingTransfer } from '../../providers/index.ts';
 import { defineApproval, type Services } from '../feature.ts';
 import { findUserByPhone } from '../identity/index.ts';
 import { loadMarket, type Market } from '../prices/index.ts';
-import { findCredited, referenceKey } from './references.ts';
+
+/** The reference as it was recorded, if a transfer in has been credited for it. */
+async function findCredited(db: Db, reference: string): Promise<string | undefined> {
+  const credited = await db
+    .selectFrom('transfers')
+    .select('external_ref')
+    .where('reference_key', '=', referenceKey(reference))
+    .executeTakeFirst();
+  return credited?.external_ref ?? undefined;
+}
 
 /** It is backed from the dealer's unsold metal, like a purchase, and costs the sell price on arrival so that it shows no profit. */
 const creditTransfer = defineCommand<IncomingTransfer & { userId: string }, [string | undefined, Market], null>({

@@ -1,5 +1,5 @@
 import type { Text } from '@goldsilver/domain/format';
-import { toLatinDigits } from '@goldsilver/domain/typing';
+import { codeKey } from '@goldsilver/domain/typing';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../platform/database/tables.ts';
 
@@ -10,19 +10,14 @@ function barsWhere(condition: RawBuilder<unknown>): RawBuilder<unknown> {
 /** The numbered bars that are in the vault now. */
 export const barsInVault = barsWhere(sql`serial is not null`);
 
-/** The same however a serial number's digits, letter case and spaces are typed. */
-export function serialKey(serial: string): string {
-  return toLatinDigits(serial).replace(/\s/g, '').toUpperCase();
-}
-
-/** Serial numbers of bars in the vault as they were recorded, by their `serialKey`. */
+/** Serial numbers of bars in the vault as they were recorded, by their `codeKey`. */
 export type Serials = Map<string, string>;
 
 /** Those of `typed` that are in the vault. */
 export async function loadSerials(db: Db, typed: string[]): Promise<Serials> {
-  const bars = barsWhere(sql`serial_key = any(${typed.map(serialKey)}::text[])`);
+  const bars = barsWhere(sql`serial_key = any(${typed.map(codeKey)}::text[])`);
   const { rows } = await sql<{ serial: string }>`select serial from (${bars}) bars`.execute(db);
-  return new Map(rows.map(({ serial }) => [serialKey(serial), serial]));
+  return new Map(rows.map(({ serial }) => [codeKey(serial), serial]));
 }
 
 /** The vault's bars in a typed list. A space separates two serials, unless a bar has it in its own. */
@@ -32,7 +27,7 @@ export async function findBarsNamedIn(db: Db, list: string): Promise<string[]> {
     db,
     parts.flatMap(({ whole, words }) => [whole, ...words]),
   );
-  const find = (serial: string): string | undefined => inVault.get(serialKey(serial));
+  const find = (serial: string): string | undefined => inVault.get(codeKey(serial));
   return parts.flatMap(({ whole, words }) => find(whole) ?? words.flatMap((word) => find(word) ?? []));
 }
 

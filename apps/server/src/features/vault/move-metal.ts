@@ -1,11 +1,12 @@
 import { type Metal, type Milligrams, metals } from '@goldsilver/domain/money';
+import { codeKey } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { type Changes, type Decision, defineCommand, type EntryKind, line } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
 import { refuse } from '../../platform/refusal.ts';
 import { defineApproval } from '../feature.ts';
-import { alreadyInVault, loadSerials, type Serials, serialKey } from './bars.ts';
+import { alreadyInVault, loadSerials, type Serials } from './bars.ts';
 import { describeMovements } from './describe-movements.ts';
 import { finenessOf } from './settings.ts';
 import type { Movement } from './tables.ts';
@@ -27,7 +28,7 @@ export type MovementRequest = z.output<typeof movementRequest>;
 
 /** Writes the vault's own record of a movement. The caller posts the other side of `vault`. */
 export function recordMovement(changes: Changes, movement: Omit<Movement, 'id' | 'at'>): void {
-  const serial_key = movement.serial && serialKey(movement.serial);
+  const serial_key = movement.serial && codeKey(movement.serial);
   changes.insert('vault_movements', { id: changes.newId(), at: changes.now, ...movement, serial_key });
 }
 
@@ -51,15 +52,15 @@ export const moveMetal = defineCommand<MovementRequest[], Serials, { movements: 
     const net = { gold: { milligrams: 0n, cost: 0n }, silver: { milligrams: 0n, cost: 0n } };
     for (const { metal, direction, weightGrams, purity, serial, receipt, costRial } of movements) {
       const isIn = direction === 'in';
-      const recorded = serial && inVault.get(serialKey(serial));
+      const recorded = serial && inVault.get(codeKey(serial));
       if (serial && Boolean(recorded) === isIn) {
         const text = isIn
           ? alreadyInVault(serial)
           : { en: `Bar ${serial} is not in the vault.`, fa: `شمش ${serial} در خزانه نیست.` };
         return refuse(422, 'wrong_serial', text, { serial });
       }
-      if (recorded) inVault.delete(serialKey(recorded));
-      else if (serial) inVault.set(serialKey(serial), serial);
+      if (recorded) inVault.delete(codeKey(recorded));
+      else if (serial) inVault.set(codeKey(serial), serial);
       // Rounded down, so that the vault never counts more than it holds.
       const size = (weightGrams * BigInt(purity)) / BigInt(finenessOf(metal, settings));
       const [milligrams, cost] = isIn ? [size, costRial] : [-size, -costRial];

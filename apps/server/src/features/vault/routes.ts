@@ -1,5 +1,5 @@
 import { toGrams } from '@goldsilver/domain/money';
-import { type Parsed, parseGrams, parseRial, understood, unreadable } from '@goldsilver/domain/typing';
+import { codeKey, type Parsed, parseGrams, parseRial, understood, unreadable } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { operatorCaller } from '../../ledger/index.ts';
@@ -12,7 +12,7 @@ import { type ImportColumn, sift, siftRepeats, textUpTo } from '../../platform/s
 import type { Services } from '../feature.ts';
 import { approvalSchema, propose } from '../operators/index.ts';
 import { metalColumn } from '../prices/index.ts';
-import { alreadyInVault, loadSerials, serialKey } from './bars.ts';
+import { alreadyInVault, loadSerials } from './bars.ts';
 import { movementRequest, vaultMovement } from './move-metal.ts';
 import { readCover } from './read-cover.ts';
 import { finenessOf } from './settings.ts';
@@ -137,9 +137,9 @@ export function routes(api: Api, services: Services): void {
         table.rows.map(({ serial }) => serial),
       );
       return sift(
-        siftRepeats(table, 'serial', ({ serial }) => serialKey(serial)),
+        siftRepeats(table, 'serial', ({ serial }) => codeKey(serial)),
         ({ serial }) =>
-          inVault.has(serialKey(serial))
+          inVault.has(codeKey(serial))
             ? { column: 'serial', code: 'wrong_serial', text: alreadyInVault(serial) }
             : undefined,
       );

@@ -1,9 +1,9 @@
 import type { Metal, Milligrams, Rial } from '@goldsilver/domain/money';
+import { codeKey } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
 import type { BooksRules } from '../../ledger/index.ts';
 import { fillKeys } from '../../platform/database/fill-keys.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
-import { serialKey } from './bars.ts';
 
 export interface Movement {
   id: string;
@@ -41,7 +41,7 @@ export const migrations: Migrations = {
     create trigger append_only before update or delete or truncate on vault_movements execute function refuse_change();`,
   '0081_serial_keys': [
     'alter table vault_movements add serial_key text, disable trigger append_only',
-    fillKeys('vault_movements', 'serial', 'serial_key', serialKey),
+    fillKeys('vault_movements', 'serial', 'serial_key', codeKey),
     `alter table vault_movements enable trigger append_only;
     create index on vault_movements (serial_key) where serial_key is not null;`,
   ],
