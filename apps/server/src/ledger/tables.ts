@@ -161,4 +161,22 @@ export const ledgerMigrations: Migrations = {
     create index on transactions (status, id) where status <> 'settled';`,
   // Savers mostly buy, so sales can be too sparse to find through the primary key.
   '0211_sales': `create index on transactions (id) where type = 'sell';`,
+  // What is common in the whole book can be missing from its newest rows. An index for one value only grows at its end,
+  // which is the cheapest kind to write, and PostgreSQL prefers it to the primary key.
+  '0230_busy_accounts': `
+    create index wallet_postings on postings (entry_id, line) where account = 'wallet';
+    create index holding_postings on postings (entry_id, line) where account = 'holding';
+    create index trading_postings on postings (entry_id, line) where account = 'trading';
+    create index commission_postings on postings (entry_id, line) where account = 'commission';
+    create index free_metal_postings on postings (entry_id, line) where account = 'free_metal';`,
+  '0231_history_by_metal': `
+    create index purchases on transactions (id) where type = 'buy';
+    create index gold_transactions on transactions (id) where metal = 'gold';
+    create index silver_transactions on transactions (id) where metal = 'silver';
+    -- For pairs of filters that nothing matches, such as deposits of gold. No trade is in these.
+    create index on transactions (type, metal, id) where type not in ('buy', 'sell') and metal is not null;
+    create index on transactions (status, metal, id) where status <> 'settled' and metal is not null;
+    create index on transactions (status, type, id) where status <> 'settled';
+    create statistics history_filters (mcv) on type, status, metal from transactions;
+    analyze transactions;`,
 };

@@ -34,4 +34,12 @@ export const migrations: Migrations = {
     fillKeys('bank_movements', 'reference', 'reference_key', referenceKey),
     'alter table bank_movements alter reference_key set not null; create index on bank_movements (reference_key);',
   ],
+  // For the console's filters, where one value can be rare among a million rows. A market order is in none of these.
+  '0232_rare_filters': `
+    create index newest_open_gold on orders (id) where status in ('open', 'partial') and metal = 'gold';
+    create index newest_open_silver on orders (id) where status in ('open', 'partial') and metal = 'silver';
+    create index newest_open_buys on orders (id) where status in ('open', 'partial') and side = 'buy';
+    create index newest_open_sells on orders (id) where status in ('open', 'partial') and side = 'sell';
+    create index on deposits (gateway, id);
+    create index on deposits (problem, id) where problem is not null;`,
 };
