@@ -113,7 +113,7 @@ test("the vault's list adds up to what is held, after metal has left", async () 
     bars: [
       { serial: 'S-1', receipt: 'R-1', grams: '100.000' },
       { serial: null, receipt: 'R-2', grams: '50.000' },
-      { serial: null, receipt: 'Sample', grams: '528.000' },
+      { serial: null, receipt: 'نمونه', grams: '528.000' },
     ],
   });
 });
