@@ -125,3 +125,19 @@ test("finance fills in a batch's own table, and imports it as the bank's results
   await act(await openConsole('/approvals', 'finance'), 'approve');
   await expect.poll(states).toEqual(['returned', 'settled']);
 });
+
+test("a held price shows its feed as paused, and a refusal's cause stands beside its field", async ({
+  openConsole,
+  say,
+  server,
+}) => {
+  await (await server.operator()).post('/operator/prices', { metal: 'gold', buy: 19_000_000, sell: 18_900_000 });
+  const desk = await openConsole('/prices', 'finance');
+  await expect(see(desk, 'feeds')).toContainText(say('Paused', 'متوقف'));
+  await tap(desk, 'halt');
+  await type(desk, { 'field-fa': 'ب'.repeat(301), 'field-en': 'Sample' });
+  await desk.getByRole('dialog').getByTestId('submit').click();
+  await expect(see(desk, 'field-fa')).toHaveAccessibleDescription(
+    new RegExp(say('300 characters', '«متن فارسی» نباید بیشتر از ۳۰۰ نویسه داشته باشد')),
+  );
+});

@@ -15,7 +15,9 @@ interface Props {
 }
 
 /** Units line up on the right in both languages. */
-const alignmentOf = (column: Column): 'right' | undefined => (isFigure(column) ? 'right' : undefined);
+function alignmentOf(column: Column): { ta?: 'right'; 'data-figure': boolean } {
+  return { ta: isFigure(column) ? 'right' : undefined, 'data-figure': isFigure(column) };
+}
 
 export function ListTable({ columns, items, linked, actions }: Props): ReactNode {
   const { t } = useLingui();
@@ -41,7 +43,7 @@ export function ListTable({ columns, items, linked, actions }: Props): ReactNode
         <Table.Thead>
           <Table.Tr>
             {filled.map((column) => (
-              <Table.Th key={column.key} ta={alignmentOf(column)}>
+              <Table.Th key={column.key} {...alignmentOf(column)}>
                 {text(column.label)}
               </Table.Th>
             ))}
@@ -56,7 +58,7 @@ export function ListTable({ columns, items, linked, actions }: Props): ReactNode
           {keyed.map(({ item, key }) => (
             <Table.Tr key={key}>
               {filled.map((column) => (
-                <Table.Td key={column.key} data-label={text(column.label)} ta={alignmentOf(column)}>
+                <Table.Td key={column.key} data-label={text(column.label)} {...alignmentOf(column)}>
                   {content(item, column)}
                 </Table.Td>
               ))}

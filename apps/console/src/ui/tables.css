@@ -78,6 +78,17 @@ th.mantine-Table-th {
     & tr > :last-child {
       padding-inline-end: 12px;
     }
+    /* A figure ends where the next column's words begin. */
+    &:dir(ltr) [data-figure="true"] + [data-figure="false"] {
+      padding-inline-start: 24px;
+    }
+    /* Text in the other script wraps under its heading. */
+    &:dir(ltr) .prose {
+      text-align: left;
+    }
+    &:dir(rtl) .prose {
+      text-align: right;
+    }
     & .actions {
       width: 0;
       background: inherit;

@@ -10,6 +10,26 @@
   font-display: swap;
 }
 
+/* Vazirmatn leaves room below for Persian letters, so Latin ones sit high beside an icon or in a button. */
+@font-face {
+  font-family: "Vazirmatn Centred";
+  src: url("vazirmatn/fonts/webfonts/Vazirmatn-Regular.woff2");
+  font-display: swap;
+  ascent-override: 111%;
+  descent-override: 45%;
+}
+@font-face {
+  font-family: "Vazirmatn Centred";
+  src: url("vazirmatn/fonts/webfonts/Vazirmatn-Bold.woff2");
+  font-weight: 600 700;
+  font-display: swap;
+  ascent-override: 111%;
+  descent-override: 45%;
+}
+:root[lang="en"] {
+  --typeface: "Vazirmatn Centred";
+}
+
 body {
   background: var(--ground);
   font-size: 14px;
@@ -24,6 +44,10 @@ body {
 textarea,
 input:not([dir]) {
   unicode-bidi: plaintext;
+}
+
+.mantine-Input-wrapper[data-variant="default"]:not([data-error]) {
+  --input-bd: var(--outline);
 }
 
 .mantine-Skeleton-root::before {

@@ -1,7 +1,7 @@
 import { Button, type CSSVariablesResolver, createTheme, Kbd, Modal, Paper, Text } from '@mantine/core';
 
 export const theme = createTheme({
-  fontFamily: 'Vazirmatn, system-ui, sans-serif',
+  fontFamily: 'var(--typeface, Vazirmatn), system-ui, sans-serif',
   primaryColor: 'gold',
   primaryShade: 5,
   autoContrast: true,
@@ -55,6 +55,7 @@ export const colours: CSSVariablesResolver = () => ({
     '--ground': '#F6F2EA',
     '--sunken': '#ECE6D9',
     '--line': '#DDD5C4',
+    '--outline': '#857C69',
     '--plate': '#16202E',
     '--gain': '#17694A',
     '--gold-chart': '#A87C12',
@@ -72,6 +73,7 @@ export const colours: CSSVariablesResolver = () => ({
     '--ground': '#12151B',
     '--sunken': '#262C37',
     '--line': '#323A47',
+    '--outline': '#7C8696',
     '--plate': '#232C3B',
     '--gain': '#63CFA0',
     '--gold-chart': '#EAC364',

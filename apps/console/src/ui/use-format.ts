@@ -4,18 +4,23 @@ import { useSession } from '~/api/client';
 
 interface Format {
   language: Language;
-  /** Rials, grams or a count, grouped. Trailing zeros go, since "1.000" is easily misread as a thousand. */
+  /** Rials, grams or a count, grouped. */
   figure(value: string | number | bigint): string;
   day(day: string): string;
   moment(instant: string): string;
   text(words: Text): string;
 }
 
+/** "1.000" is easily misread as a thousand. */
+export function withoutTrailingZeros(decimal: string): string {
+  return decimal.includes('.') ? decimal.replace(/\.?0+$/, '') : decimal;
+}
+
 export function useFormat(): Format {
   const language = useSession((session) => session.language);
   return {
     language,
-    figure: (value) => formatDecimal(String(value).replace(/(\.\d*?)0+$/, '$1'), language),
+    figure: (value) => formatDecimal(withoutTrailingZeros(String(value)), language),
     day: (day) => formatDay(day, language),
     moment(instant) {
       const at = new Date(instant);

@@ -13,7 +13,7 @@ export function RecordBankMovement({ day }: { day?: string }): ReactNode {
       label={t`Record a movement`}
       fields={{
         kind: {
-          label: t`Type`,
+          label: t`Kind`,
           choices: {
             gateway_settlement: t`Gateway settlement`,
             capital_in: t`Capital in`,

@@ -46,7 +46,7 @@ export function CustomerActions({ customer: { id, frozen } }: { customer: Schema
         <Action
           testId="freeze"
           label={t`Freeze`}
-          question={t`Only an identity review unfreezes it.`}
+          question={t`Only an identity review unfreezes the account.`}
           fields={{ reason }}
           send={(body) => api.post('/operator/customers/{id}/freeze', { path, body })}
         />

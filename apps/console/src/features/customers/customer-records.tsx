@@ -45,11 +45,16 @@ export function CustomerRecords({ customer: { id, devices, plans } }: { customer
       ])}
     />
   );
+  const deviceNames = new Map([
+    ['Web', t`Web browser`],
+    ['Android', t`Android`],
+    ['iPhone', t`iPhone`],
+  ]);
   const deviceList = (
     <ShortList
       head={[t`Device`, t`First sign-in`, t`Last seen`, t`State`]}
       body={devices.map(({ name, createdAt, seenAt, trusted }) => [
-        <bdi key="name">{name}</bdi>,
+        <bdi key="name">{deviceNames.get(name) ?? name}</bdi>,
         moment(createdAt),
         moment(seenAt),
         <Mark key="state" tone={trusted ? 'good' : undefined}>

@@ -72,7 +72,7 @@ export function Review({
   );
   return (
     <Panel title={fullName ?? ''} tools={tools} testId="review">
-      <SimpleGrid cols={{ base: 1, sm: 2, lg: earlierReviewId ? 4 : 3 }}>
+      <SimpleGrid cols={{ base: 1, sm: 2, lg: earlierReviewId ? 4 : 3 }} spacing="xl" verticalSpacing="md">
         <RowFacts item={item} columns={columns.filter(({ key }) => key !== 'fullName' && key !== 'state')} />
         <Photo id={id} kind="idCard" label={t`ID card`} />
         <Photo id={id} kind="selfie" label={t`Selfie`} />

@@ -12,7 +12,7 @@ export function ChangePassword(): ReactNode {
       question={t`You will be signed out everywhere else.`}
       fields={{
         currentPassword: { label: t`Current password`, kind: 'password', autoComplete: 'current-password' },
-        password: { label: t`A new password`, kind: 'password', autoComplete: 'new-password' },
+        password: { label: t`New password`, kind: 'password', autoComplete: 'new-password' },
       }}
       send={(body) => api.put('/operator/me/password', { body })}
     />

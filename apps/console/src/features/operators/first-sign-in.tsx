@@ -34,7 +34,7 @@ export function FirstSignIn(): ReactNode {
         key="set-up"
         label={t`Save`}
         fields={{
-          password: { label: t`A new password`, kind: 'password', autoComplete: 'new-password' },
+          password: { label: t`New password`, kind: 'password', autoComplete: 'new-password' },
           code: { label: t`Authenticator code`, kind: 'code', autoComplete: 'one-time-code' },
         }}
         send={(values) => api.post('/operator/auth/set-up', { body: { ...invitation, ...values } })}

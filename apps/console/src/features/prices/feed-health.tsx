@@ -4,6 +4,19 @@ import type { ReactNode } from 'react';
 import { POLL_MS, useGet } from '~/api/client';
 import { Figures, Loaded, Mark, Panel, useFormat, useMetalNames, Warning } from '~/ui';
 
+function FeedState({
+  price,
+  paused,
+}: {
+  price?: { stale: boolean; marketClosed: boolean };
+  paused: boolean;
+}): ReactNode {
+  const { t } = useLingui();
+  if (paused) return <Mark tone="waiting">{t`Paused`}</Mark>;
+  if (!price || price.stale) return <Mark tone="bad">{t`Stale`}</Mark>;
+  return <Mark tone="good">{price.marketClosed ? t`Our own quote` : t`Live`}</Mark>;
+}
+
 export function FeedHealth(): ReactNode {
   const { t } = useLingui();
   const [{ figure, moment }, metalNames] = [useFormat(), useMetalNames()];
@@ -17,24 +30,20 @@ export function FeedHealth(): ReactNode {
   return (
     <Panel title={t`Price feeds`} testId="feeds">
       <Loaded query={useGet('/operator/prices', { refetchInterval: POLL_MS })}>
-        {({ feeds }) => (
+        {({ feeds, held }) => (
           <>
             <Figures
               head={[t`Metal`, t`Source`, t`Customer buys at`, t`Customer sells at`, t`Last price`, t`State`]}
               rows={feeds.map(({ metal, source }) => {
                 const price = prices?.find((item) => item.metal === metal);
-                const fresh = price?.marketClosed ? t`Our own quote` : t`Live`;
+                const paused = held.some((row) => row.metal === metal);
                 return [
                   metalNames[metal],
                   sources[source],
                   price && figure(price.buy),
                   price && figure(price.sell),
                   price && moment(price.at),
-                  prices && (
-                    <Mark key="state" tone={price?.stale === false ? 'good' : 'bad'}>
-                      {price?.stale === false ? fresh : t`Stale`}
-                    </Mark>
-                  ),
+                  prices && <FeedState key="state" price={price} paused={paused} />,
                 ];
               })}
             />

@@ -1,7 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { api } from '~/api/client';
-import { Action, fileBody, ImportButton, type Item, List, Page, useCommonFields, useFormat } from '~/ui';
+import {
+  Action,
+  fileBody,
+  ImportButton,
+  type Item,
+  List,
+  Page,
+  useCommonFields,
+  useFormat,
+  withoutTrailingZeros,
+} from '~/ui';
 
 function SaveProduct({ item }: { item?: Item }): ReactNode {
   const { t } = useLingui();
@@ -17,12 +27,12 @@ function SaveProduct({ item }: { item?: Item }): ReactNode {
         titleFa: { label: t`Persian title`, initial: item?.titleFa },
         titleEn: { label: t`English title`, initial: item?.titleEn },
         kind: {
-          label: t`Type`,
+          label: t`Kind`,
           initial: item?.kind,
-          choices: { goldBar: t`Gold bars`, silverBar: t`Silver bars`, jewellery: t`Jewellery` },
+          choices: { goldBar: t`Gold bar`, silverBar: t`Silver bar`, jewellery: t`Jewellery` },
         },
         metal: { ...metal, initial: item?.metal },
-        weightGrams: { ...grams, initial: item?.weightGrams },
+        weightGrams: { ...grams, initial: withoutTrailingZeros(item?.weightGrams ?? '') },
         purity: { ...purity, initial: item?.purity },
         makingFeeRial: { ...amount, label: t`Making fee (rials)`, initial: item?.makingFeeRial },
         stock: {

@@ -28,6 +28,7 @@ export function Conversation({ id, name }: { id: string; name: string }): ReactN
             tabIndex={0}
             style={{ overflowY: 'auto' }}
           >
+            {items.length === 0 && <Text c="dimmed" m="auto">{t`No messages yet. You can write the first.`}</Text>}
             {items.map(({ id: key, text, fromOperator, sentAt }) => (
               <Box
                 key={key}

@@ -6,7 +6,7 @@ import { Action, List, Page, useCommonFields } from '~/ui';
 export function TransfersPage(): ReactNode {
   const { t } = useLingui();
   const { metal, grams, reason } = useCommonFields();
-  const externalRef = { label: t`The service's reference`, kind: 'code' } as const;
+  const externalRef = { label: t`Provider's reference`, kind: 'code' } as const;
   const incoming = (
     <Action
       main

@@ -33,7 +33,7 @@ export const fieldNames: Record<string, string> = {
   earlierReviewId: 'شناسهٔ بررسی قبلی',
   en: 'متن انگلیسی',
   every: 'دورهٔ خرید',
-  externalRef: 'شمارهٔ سند',
+  externalRef: 'شناسهٔ سرویس',
   fa: 'متن فارسی',
   file: 'فایل',
   format: 'نوع فایل',
