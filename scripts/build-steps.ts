@@ -14,6 +14,9 @@ interface Step {
 const shared = ['package-lock.json', 'packages/*/src/**/*.ts'];
 const quiet = true;
 
+/** Libraries of hundreds of small modules, which load far faster as one. The last must share our copy of zod. */
+const BUNDLED = ['kysely', 'pg-boss', 'zod', 'fastify-type-provider-zod'];
+
 const catalogue = (app: string): Step => ({
   title: `the ${app} translations`,
   sources: [`apps/${app}/src/locales/*.po`],
@@ -38,7 +41,7 @@ const steps = {
   },
   server: {
     title: 'the server',
-    sources: [...shared, 'apps/server/src/**/*.ts'],
+    sources: [...shared, 'apps/server/src/**/*.ts', 'scripts/build-steps.ts'],
     output: 'apps/server/dist/cli/main.js',
     async build() {
       const { build } = await import('esbuild');
@@ -52,7 +55,9 @@ const steps = {
         splitting: true,
         platform: 'node',
         format: 'esm',
-        external: Object.keys(dependencies),
+        external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
+        // Their CommonJS parts call `require`, which an ES module lacks.
+        banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
       });
     },
   },

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { Feature, Services } from '../features/feature.ts';
 import { createAuthorise } from '../features/identity/index.ts';
+import { readPriceBoard } from '../features/prices/index.ts';
 import { createHttp } from '../http/create-http.ts';
 import { drain } from '../http/drain.ts';
 import { serveWebBuilds } from '../http/web-builds.ts';
@@ -49,13 +50,16 @@ export async function startServer({
       runner: await createRunner(platform, createAuthorise(platform)),
       tokens: { customer: createTokens(parts.keys, 'customer'), operator: createTokens(parts.keys, 'operator') },
     };
-    await platform.jobs.start(
+    platform.jobs.register(
       features.flatMap(({ jobs }) => jobs ?? []),
       services,
     );
     await prepare?.(services);
+    // Otherwise the first visitor's prices would wait in line with every job's first run.
+    await readPriceBoard(services);
     const http = await createHttp(services);
     await serveWebBuilds(http, webBuilds, services);
+    await platform.jobs.startWorkers();
     await http.listen({ host: parts.config.host, port: parts.config.port });
     if (timers) platform.jobs.startTimers();
 

@@ -1,10 +1,8 @@
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteHandlerMethod } from 'fastify';
-import type { z } from 'zod';
 import type { Feature, Services } from '../features/feature.ts';
 import type { Api } from '../platform/api/routes.ts';
 import { freeRoom } from '../platform/api/upload-room.ts';
-import { validate } from '../platform/api/validate.ts';
 import type { Log } from '../platform/log.ts';
 import { notFound } from '../platform/refusal.ts';
 import { authenticate } from './authenticate.ts';
@@ -13,6 +11,7 @@ import { serveMetrics } from './metrics.ts';
 import { registerOpenApi } from './openapi.ts';
 import { MAX_JSON_BYTES, sendProblem } from './problems.ts';
 import { secureAnswers } from './secure-headers.ts';
+import { zodCompilers } from './zod-compilers.ts';
 
 function readJsonBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -66,19 +65,9 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
     trustProxy: services.config.trustedProxies ?? false,
     requestTimeout: 120_000,
     forceCloseConnections: 'idle',
+    schemaController: { compilersFactory: zodCompilers },
     frameworkErrors: (error, request, reply) => void sendProblem(error, request, reply),
   });
-  app.setValidatorCompiler<z.ZodType>(
-    ({ schema, httpPart }) =>
-      (data) =>
-        validate(schema, data, httpPart),
-  );
-  // Parsing an answer drops whatever its schema does not name, so a stray column cannot leak.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
   app.decorateRequest('customer');
