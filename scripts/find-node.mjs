@@ -53,13 +53,15 @@ export function findNode(cache) {
 }
 
 /**
- * Runs `script` on `node` as if it were this process: signals go to it, and its exit code is ours.
+ * Replaces this process with `node`, which keeps our own Node options. Node 20 and Windows cannot do that, so there it
+ * is a child: signals go to it, and its exit code is ours.
  * @param {string} node
- * @param {string} script
  * @param {string[]} args
  */
-export function handOver(node, script, args) {
-  const child = spawn(node, [script, ...args], { stdio: 'inherit' });
+export function handOver(node, args) {
+  const all = [...process.execArgv, ...args];
+  if (process.execve && !isWindows) process.execve(node, [node, ...all], process.env);
+  const child = spawn(node, all, { stdio: 'inherit' });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));
 }

@@ -2,12 +2,12 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import module from 'node:module';
 import path from 'node:path';
 import { findNode, handOver } from './find-node.mjs';
 import { takeTurn } from './take-turn.mjs';
 
 const root = path.resolve(import.meta.dirname, '..');
-const [task, ...args] = process.argv.slice(2);
 
 const node = await takeTurn(path.join(root, '.cache/install.lock'), () => {
   const found = findNode(path.join(root, '.cache'));
@@ -41,4 +41,8 @@ const node = await takeTurn(path.join(root, '.cache/install.lock'), () => {
   return found;
 });
 
-handOver(node, path.join(root, 'scripts', `${task}.ts`), args);
+if (node === process.execPath) {
+  module.enableCompileCache(path.join(root, '.cache/compiled'));
+  const [task] = process.argv.splice(2, 1);
+  await import(`./${task}.ts`);
+} else handOver(node, process.argv.slice(1));

@@ -1,5 +1,14 @@
 import { execFile, spawn, spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -7,7 +16,7 @@ import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { balances, order, sandboxAt } from '../api.ts';
 import { identityForm, newPhone, signIn } from '../people.ts';
-import { untilReady } from '../spawn-server.ts';
+import { BUILT, spawnServer, untilReady } from '../spawn-server.ts';
 
 const ROOT = path.resolve(import.meta.dirname, '../../../..');
 const timeout = 900_000;
@@ -72,4 +81,16 @@ test('the last commit, installed from a git URL, runs the sandbox, starting from
   writeFileSync(path.join(machine.cwd, 'package.json'), '{}');
   await machine.npm('install', `git+${pathToFileURL(ROOT)}`);
   await machine.expectSandbox('node_modules/.bin/goldsilver');
+});
+
+test.each([
+  ['', ['--max-semi-space-size=16', '--heap-growing-percent=50']],
+  ['--max-semi-space-size=64', ['--heap-growing-percent=50']],
+])('with NODE_OPTIONS of "%s" a server keeps its process id and takes %j', async (NODE_OPTIONS, options) => {
+  const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'goldsilver-heap-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  const child = await spawnServer({ DATA_DIR, NODE_OPTIONS }, [BUILT]);
+  const words = readFileSync(`/proc/${child.pid}/cmdline`, 'utf8').split('\0');
+  expect(await child.stop()).toBe(0);
+  expect(words.filter((word) => word.startsWith('--'))).toEqual(options);
 });
