@@ -40,12 +40,12 @@ export function inviteFirstOperator(env: Environment, username: string, name: st
 
 export function checkLiveBooks(env: Environment): Promise<void> {
   return withLivePlatform(env, async ({ db }) => {
-    const { problems } = await checkBooks(
+    const findings = await checkBooks(
       db,
       features.flatMap(({ books }) => books ?? []),
     );
-    problems.push(...(await findBrokenSeals(db)));
-    if (problems.length > 0) throw new Error(problems.join('\n'));
+    findings.push(...(await findBrokenSeals(db)));
+    if (findings.length > 0) throw new Error(findings.map(({ en }) => en).join('\n'));
     console.log('The books are in order.');
   });
 }

@@ -31,6 +31,8 @@ export const dealerAccounts = {
   adjustments: { en: 'Adjustments', fa: 'اصلاح حساب' },
 } satisfies Record<string, Text>;
 
+export const accountNames = { ...customerAccounts, ...dealerAccounts };
+
 export type DealerAccount = keyof typeof dealerAccounts;
 export type Account = keyof typeof customerAccounts | DealerAccount;
 

@@ -1,5 +1,6 @@
 export {
   type Asset,
+  accountNames,
   customerAccounts,
   type DealerAccount,
   dealerAccounts,
@@ -21,6 +22,7 @@ export {
   loadNothing,
   type Moment,
 } from './command.ts';
+export { booksCheck, type Difference, persianAmount, reportFindings } from './findings.ts';
 export { inParts } from './in-parts.ts';
 export { type EntryKind, entryNames, transactionNames } from './names.ts';
 export { belowMinimum, requestIdReused } from './refusals.ts';

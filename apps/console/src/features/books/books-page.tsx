@@ -20,7 +20,7 @@ function Findings({ problems }: { problems: string[] }): ReactNode {
   return problems.length > 0 ? (
     <Warning testId="books-wrong">
       {t`The books do not agree. Give these findings to whoever runs the server:`}
-      <ul dir="ltr" lang="en">
+      <ul dir="auto">
         {problems.map((problem) => (
           <li key={problem}>{problem}</li>
         ))}

@@ -1,6 +1,12 @@
 import type { Rial } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
-import type { BooksRules, TransactionStatus } from '../../ledger/index.ts';
+import {
+  type BooksRules,
+  booksCheck,
+  type Difference,
+  persianAmount,
+  type TransactionStatus,
+} from '../../ledger/index.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 import type { GatewayName } from '../../providers/index.ts';
 
@@ -62,8 +68,14 @@ export const migrations: Migrations = {
 
 export const books: BooksRules = {
   checks: [
-    sql`select format('Settled deposits differ from what was credited by %s rials', sum(amount)) as problem
+    booksCheck(
+      sql<Difference>`select sum(amount) as amount
         from (select amount_rial as amount from deposits where status = 'settled'
           union all select amount from postings where account = 'gateway' and kind = 'deposit') sides having sum(amount) <> 0`,
+      ({ amount }) => ({
+        en: `Settled deposits differ from what was credited by ${amount} rials`,
+        fa: `جمع واریزهای موفق با مبلغ افزوده‌شده به کیف پول‌ها ${persianAmount(amount, 'rial')} مغایرت دارد`,
+      }),
+    ),
   ],
 };

@@ -1,7 +1,8 @@
 import type { Day } from '@goldsilver/domain/calendar';
+import { leftToRight } from '@goldsilver/domain/format';
 import type { Metal, Milligrams, Rial } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
-import type { BooksRules } from '../../ledger/index.ts';
+import { type BooksRules, booksCheck, type Difference, persianAmount } from '../../ledger/index.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 
 export const facilityStates = ['requested', 'active', 'repaid', 'defaulted', 'rejected'] as const;
@@ -71,8 +72,14 @@ export const migrations: Migrations = {
 export const books: BooksRules = {
   locks: sql`select user_id, metal, locked from facilities`,
   checks: [
-    sql`select format('The debt of customer %s differs from their instalments by %s rials', user_id, sum(amount)) as problem
+    booksCheck(
+      sql<Difference & { id: string }>`select user_id as id, sum(amount) as amount
         from (select user_id, amount_rial - paid_rial as amount from instalments join facilities on id = facility_id
           union all select user_id, -debt from wallets where debt > 0) sides group by user_id having sum(amount) <> 0`,
+      ({ id, amount }) => ({
+        en: `The debt of customer ${id} differs from their instalments by ${amount} rials`,
+        fa: `بدهی مشتری ${leftToRight(id)} با اقساط او ${persianAmount(amount, 'rial')} مغایرت دارد`,
+      }),
+    ),
   ],
 };

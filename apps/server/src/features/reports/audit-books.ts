@@ -5,16 +5,17 @@ import type { Alert, Services } from '../feature.ts';
 
 /** Checks the books, and keeps the day's latest result for the alert. */
 export async function auditBooks({ db, clock, features }: Services): ReturnType<typeof checkBooks> {
-  const report = await checkBooks(
+  const findings = await checkBooks(
     db,
     features.flatMap(({ books }) => books ?? []),
   );
+  const ok = findings.length === 0;
   await db
     .insertInto('books_checks')
-    .values({ day: tehranDay(clock.now()), ok: report.ok })
-    .onConflict((conflict) => conflict.column('day').doUpdateSet({ ok: report.ok }))
+    .values({ day: tehranDay(clock.now()), ok })
+    .onConflict((conflict) => conflict.column('day').doUpdateSet({ ok }))
     .execute();
-  return report;
+  return findings;
 }
 
 function latestCheck({ db }: Services): Promise<{ day: string; ok: boolean } | undefined> {

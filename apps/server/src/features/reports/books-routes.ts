@@ -1,15 +1,14 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { customerAccounts, dealerAccounts, entryNames, operatorCaller } from '../../ledger/index.ts';
+import { accountNames, entryNames, operatorCaller, reportFindings } from '../../ledger/index.ts';
 import { wire } from '../../platform/api/fields.ts';
 import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
-import { type Api, needsRequestId, route } from '../../platform/api/routes.ts';
+import { type Api, languageOf, needsRequestId, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
 import { auditBooks } from './audit-books.ts';
 import { bankMovementNames, bankMovementRequest, recordBankMovement } from './bank-movements.ts';
 
-const accountNames = { ...customerAccounts, ...dealerAccounts };
 const account = column.choice('Account', 'حساب', accountNames);
 const amounts = {
   rial: column.rial('Rials (credit +)', 'ریال (بستانکار +)'),
@@ -25,7 +24,7 @@ export function booksRoutes(api: Api, services: Services): void {
     route(['finance'], 'Recompute the books', {
       response: { 200: z.object({ ok: z.boolean(), problems: z.array(z.string()) }) },
     }),
-    () => auditBooks(services),
+    async (request) => reportFindings(await auditBooks(services), languageOf(request)),
   );
 
   listRoute(api, services, {

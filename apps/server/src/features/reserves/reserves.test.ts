@@ -133,4 +133,6 @@ test('an edited old posting breaks its seal, and past statements stay available'
   expect((await operator.get('/operator/books/seals')).problems).toEqual([
     'The postings sealed on 2032-01-02 have changed',
   ]);
+  const { body } = await operator.send('GET', '/operator/books/seals', undefined, { 'accept-language': 'fa' });
+  expect(body).toEqual({ ok: false, problems: ['اسناد مهرشده در ۱۲ دی ۱۴۱۰ تغییر کرده است'] });
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { reportFindings } from '../../ledger/index.ts';
 import { field } from '../../platform/api/fields.ts';
-import { type Api, route } from '../../platform/api/routes.ts';
+import { type Api, languageOf, route } from '../../platform/api/routes.ts';
 import type { Services } from '../feature.ts';
 import { proofSchema, statementSchema } from './proof-view.ts';
 import { getStatement, readProof } from './read-reserves.ts';
@@ -27,9 +28,6 @@ export function routes(api: Api, { db }: Services): void {
     route(['finance'], 'Recompute the hash chain over all postings', {
       response: { 200: z.object({ ok: z.boolean(), problems: z.array(z.string()) }) },
     }),
-    async () => {
-      const problems = await findBrokenSeals(db);
-      return { ok: problems.length === 0, problems };
-    },
+    async (request) => reportFindings(await findBrokenSeals(db), languageOf(request)),
   );
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { formatDay, type Text } from '@goldsilver/domain/format';
 import type { Statement } from '@goldsilver/domain/reserves';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables.ts';
@@ -28,12 +29,15 @@ export async function sealPostings(db: Db, previous: Sealed, until: Date): Promi
 }
 
 /** The days whose postings no longer give the seal that was published for them. */
-export async function findBrokenSeals(db: Db): Promise<string[]> {
-  const broken: string[] = [];
+export async function findBrokenSeals(db: Db): Promise<Text[]> {
+  const broken: Text[] = [];
   let previous = NOTHING_SEALED;
   for (const { date, statement } of await db.selectFrom('reserve_statements').selectAll().orderBy('date').execute()) {
     if ((await sealPostings(db, previous, new Date(statement.sealedUntil))) !== statement.seal)
-      broken.push(`The postings sealed on ${date} have changed`);
+      broken.push({
+        en: `The postings sealed on ${date} have changed`,
+        fa: `اسناد مهرشده در ${formatDay(date, 'fa')} تغییر کرده است`,
+      });
     previous = statement;
   }
   return broken;

@@ -2,7 +2,7 @@ import type { Text } from '@goldsilver/domain/format';
 import type { Metal, Milligrams, Rial } from '@goldsilver/domain/money';
 import { codeKey } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
-import type { BooksRules } from '../../ledger/index.ts';
+import { type BooksRules, booksCheck, type Difference, persianAmount } from '../../ledger/index.ts';
 import type { Timeline } from '../../platform/api/fields.ts';
 import { fillKeys } from '../../platform/database/fill-keys.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
@@ -116,8 +116,14 @@ export const undeliveredMetal = sql`select user_id, metal, paid_milligrams as mi
 
 export const books: BooksRules = {
   checks: [
-    sql`select format('Unshipped orders differ from undelivered %s by %s mg', metal, sum(milligrams)) as problem
+    booksCheck(
+      sql<Difference & { metal: Metal }>`select metal, sum(milligrams) as amount
         from (select metal, milligrams from (${undeliveredMetal}) paid union all select asset, -balance from account_totals where account = 'undelivered') sides
         group by metal having sum(milligrams) <> 0`,
+      ({ metal, amount }) => ({
+        en: `Unshipped orders differ from undelivered ${metal} by ${amount} mg`,
+        fa: `جمع سفارش‌های ارسال‌نشدهٔ فروشگاه با حساب آن‌ها ${persianAmount(amount, metal)} مغایرت دارد`,
+      }),
+    ),
   ],
 };

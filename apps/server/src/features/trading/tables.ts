@@ -1,6 +1,7 @@
+import { formatGrams, leftToRight } from '@goldsilver/domain/format';
 import type { Metal, Milligrams, Ppm, PricePerGram, Rial, Side } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
-import type { BooksRules } from '../../ledger/index.ts';
+import { type BooksRules, booksCheck, type Difference } from '../../ledger/index.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 
 export const orderTypes = ['market', 'limit', 'stop'] as const;
@@ -91,8 +92,14 @@ export const migrations: Migrations = {
 export const books: BooksRules = {
   locks: sql`select user_id, case side when 'buy' then 'rial' else metal end, locked from orders where ${isOpen}`,
   checks: [
-    sql`select format('Order %s differs from its trades by %s mg', id, sum(milligrams)) as problem
+    booksCheck(
+      sql<Difference & { id: string }>`select id, sum(milligrams) as amount
         from (select id, filled_milligrams as milligrams from orders union all select order_id, -milligrams from trades) sides
         group by id having sum(milligrams) <> 0`,
+      ({ id, amount }) => ({
+        en: `Order ${id} differs from its trades by ${amount} mg`,
+        fa: `سفارش ${leftToRight(id)} با معامله‌های آن ${formatGrams(BigInt(amount), 'fa')} مغایرت دارد`,
+      }),
+    ),
   ],
 };

@@ -1,7 +1,7 @@
 import type { Metal, Milligrams, Rial } from '@goldsilver/domain/money';
 import { codeKey } from '@goldsilver/domain/typing';
 import { sql } from 'kysely';
-import type { BooksRules } from '../../ledger/index.ts';
+import { type BooksRules, booksCheck, type Difference, persianAmount } from '../../ledger/index.ts';
 import { fillKeys } from '../../platform/database/fill-keys.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 
@@ -49,8 +49,14 @@ export const migrations: Migrations = {
 
 export const books: BooksRules = {
   checks: [
-    sql`select format('The vault''s %s movements differ from its account by %s mg', metal, sum(milligrams)) as problem
+    booksCheck(
+      sql<Difference & { metal: Metal }>`select metal, sum(milligrams) as amount
         from (select metal, milligrams from vault_movements union all select asset, balance from account_totals where account = 'vault') sides
         group by metal having sum(milligrams) <> 0`,
+      ({ metal, amount }) => ({
+        en: `The vault's ${metal} movements differ from its account by ${amount} mg`,
+        fa: `گردش خزانه با حساب آن ${persianAmount(amount, metal)} مغایرت دارد`,
+      }),
+    ),
   ],
 };

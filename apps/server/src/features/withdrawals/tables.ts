@@ -1,6 +1,6 @@
 import type { Rial } from '@goldsilver/domain/money';
 import { sql } from 'kysely';
-import type { BooksRules } from '../../ledger/index.ts';
+import { type BooksRules, booksCheck, type Difference, persianAmount } from '../../ledger/index.ts';
 import type { Migrations } from '../../platform/database/tables.ts';
 
 export const withdrawalStates = ['queued', 'sentToPaya', 'settled', 'returned', 'cancelled'] as const;
@@ -84,8 +84,14 @@ export const migrations: Migrations = {
 export const books: BooksRules = {
   locks: sql`select user_id, 'rial', amount_rial from withdrawals where state = 'queued'`,
   checks: [
-    sql`select format('Withdrawals at the bank differ from the Paya account by %s rials', sum(amount)) as problem
+    booksCheck(
+      sql<Difference>`select sum(amount) as amount
         from (select amount_rial as amount from withdrawals where state = 'sentToPaya'
           union all select -balance from account_totals where account = 'paya') sides having sum(amount) <> 0`,
+      ({ amount }) => ({
+        en: `Withdrawals at the bank differ from the Paya account by ${amount} rials`,
+        fa: `جمع برداشت‌های ارسال‌شده به بانک با حساب پایا ${persianAmount(amount, 'rial')} مغایرت دارد`,
+      }),
+    ),
   ],
 };
