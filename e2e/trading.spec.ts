@@ -69,6 +69,25 @@ test('the right edge of the chart is the newest price, in either direction of te
   }
 });
 
+for (const [fall, sell, least, most] of [
+  ['0.01% is nearly flat', 8_999_100, 0.001, 0.01],
+  ['5% takes most of the height', 8_550_000, 0.6, 1],
+] as const) {
+  test(`on the chart, a fall of ${fall}`, async ({ page, openApp, server }) => {
+    await server.passSeconds(2 * 86_400);
+    await server.price(9_050_000, 9_000_000);
+    await server.passSeconds(3_600);
+    await server.price(sell + 50_000, sell);
+    await openApp('/chart/gold');
+    await expect(async () => {
+      const [chart, line] = [see(page, 'chart'), see(page, 'chart').locator('path[stroke]').first()];
+      const share = (await line.evaluate((path) => path.getBBox().height)) / (await chart.boundingBox()).height;
+      expect(share).toBeGreaterThan(least);
+      expect(share).toBeLessThan(most);
+    }).toPass();
+  });
+}
+
 test('a chart with no prices says so', async ({ page, openApp, server }) => {
   await server.passSeconds(10 * 86_400);
   await openApp('/chart/gold');

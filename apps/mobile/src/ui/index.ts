@@ -1,5 +1,6 @@
 export * from './amount';
 export * from './button';
+export * from './chart-range';
 export * from './choices';
 export * from './day-hint';
 export * from './field';

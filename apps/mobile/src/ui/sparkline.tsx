@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { chartRange } from './chart-range';
 import { Directed } from './layout';
 import { type Colour, useColours } from './theme';
 
@@ -17,8 +18,8 @@ interface Props {
 export function Sparkline({ lines, fromZero, height, label, testID }: Props): ReactNode {
   const colours = useColours();
   const all = lines.flatMap(({ values }) => values);
-  const [low, high] = [Math.min(...all, ...(fromZero ? [0] : [])), Math.max(...all)];
-  const y = (value: number): string => (high === low ? 50 : 92 - ((value - low) / (high - low)) * 84).toFixed(1);
+  const { min, max } = chartRange(fromZero ? [0, ...all] : all);
+  const y = (value: number): string => (max === min ? 50 : 92 - ((value - min) / (max - min)) * 84).toFixed(1);
   const pathOf = (values: number[]): string =>
     (values.length === 1 ? [...values, ...values] : values)
       .map((value, index, { length }) => `${index ? 'L' : 'M'}${((index / (length - 1)) * 100).toFixed(1)} ${y(value)}`)

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LineChart } from 'react-native-wagmi-charts';
-import { Directed } from '~/ui';
+import { chartRange, Directed } from '~/ui';
 
 const CHART_HEIGHT = 260;
 
@@ -27,7 +27,11 @@ export default function PriceLine({ points, colour, label, onTouch }: Props): Re
     >
       {width > 0 ? (
         <GestureHandlerRootView>
-          <LineChart.Provider data={points} onCurrentIndexChange={onTouch}>
+          <LineChart.Provider
+            data={points}
+            yRange={chartRange(points.map(({ value }) => value))}
+            onCurrentIndexChange={onTouch}
+          >
             <LineChart width={width} height={CHART_HEIGHT}>
               <LineChart.Path color={colour} width={2}>
                 <LineChart.Gradient />
