@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { webBuilds } from '../apps/server/src/cli/web-builds.ts';
 import { writeServiceWorker } from '../scripts/finish-web-build.ts';
 import { chromiumOptions } from './support/chromium.ts';
-import { expect, see, tap, test } from './support/fixtures.ts';
+import { expect, see, store, tap, test } from './support/fixtures.ts';
 
 const installed = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
@@ -74,6 +74,17 @@ test("the app opens on the page's prices, without waiting for them again", async
   await openApp('/');
   await expect(see(page, 'buy-price-gold')).toHaveText(say.rials(9_000_000));
   await expect(page.getByTestId('first-price-gold')).not.toBeAttached();
+});
+
+test("the page's prices are as large as the customer has chosen", async ({ page, server, language }) => {
+  await store(page, 'preferences', { language, textScale: 2 });
+  await page.route('**/entry-*.js', (route) => route.abort());
+  await page.goto(`${server.url}/app/`);
+  await expect(see(page, 'first-price-gold').locator('b').first()).toHaveCSS('font-size', '34px');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(see(page, 'buy-price-gold')).toHaveCSS('font-size', '34px');
 });
 
 test('a return shows the price of the moment, and an offline start marks the last one', async ({

@@ -2,8 +2,9 @@ import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Inline, Stack } from './layout';
 import { directionOf } from './own-words';
-import { fontSizeAt, Hint, Text } from './text';
+import { Hint, Text } from './text';
 import { radius, space, useLook } from './theme';
+import { fontSizeAt } from './type-scale';
 
 export interface FieldProps extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;

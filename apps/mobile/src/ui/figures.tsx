@@ -2,7 +2,8 @@ import { formatPercent, moneyFigure, unitNames } from '@goldsilver/domain/format
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
-import { type Colour, radius, space, type TextSize, themed, useLook } from './theme';
+import { type Colour, radius, space, themed, useLook } from './theme';
+import type { TextSize } from './type-scale';
 import { useFormat } from './use-format';
 
 function signColour(figure: string): Colour {

@@ -10,6 +10,7 @@ import { Inline, Stack } from './layout';
 import { Scroller } from './scroller';
 import { Text } from './text';
 import { space, useColours } from './theme';
+import { MOST_TITLE_SCALE } from './type-scale';
 
 interface ScreenProps {
   title: string;
@@ -57,7 +58,7 @@ export function Screen({ title, tab, tools, footer, scrolls = true, children }: 
         }}
       >
         {tab ? null : <IconButton icon="back" label={t`Back`} onPress={goBack} testID="back" />}
-        <Text fill bold role="heading" size={tab ? 'title' : 'heading'} maxFontSizeMultiplier={1.25}>
+        <Text fill bold role="heading" size={tab ? 'title' : 'heading'} maxFontSizeMultiplier={MOST_TITLE_SCALE}>
           {title}
         </Text>
         {sandbox ? (

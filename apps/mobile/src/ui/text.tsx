@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use } from 'react';
-import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
-import { type Colour, type Look, space, type TextSize, themed, typeScale, useLook } from './theme';
+import { Text as NativeText, Platform, type TextProps } from 'react-native';
+import { type Colour, type Look, space, themed, useLook } from './theme';
+import { fontSizeAt, metrics, type TextSize, textSizes } from './type-scale';
 
 interface Props extends TextProps {
   size?: TextSize;
@@ -15,19 +16,6 @@ interface Props extends TextProps {
 
 /** How much of the column's width a text cannot use. By default, the sides of the screen and of a section. */
 export const WidthTaken = createContext(4 * space.l + 2);
-
-export function fontSizeAt(size: TextSize, textScale: number): number {
-  const { fontSize, doubled } = typeScale[size];
-  return Math.round(fontSize + (doubled - fontSize) * (textScale - 1));
-}
-
-/** The space between lines grows more slowly than the type, or large text would leave few words on a screen. */
-function metrics(size: TextSize, fontSize: number): TextStyle {
-  return {
-    fontSize,
-    lineHeight: Math.round(typeScale[size].lineHeight + 1.25 * (fontSize - typeScale[size].fontSize)),
-  };
-}
 
 const LONG_FIGURE = /[+−]?[\d۰-۹][\d۰-۹,٬.٫]{6,}/g;
 /** Vazirmatn's bold tabular digits, with a separator to every three. */
@@ -56,9 +44,7 @@ const inks = themed(({ colours }) =>
   Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
 );
 const sizes = themed(({ textScale }) =>
-  Object.fromEntries(
-    (Object.keys(typeScale) as TextSize[]).map((size) => [size, metrics(size, fontSizeAt(size, textScale))]),
-  ),
+  Object.fromEntries(textSizes.map((size) => [size, metrics(size, fontSizeAt(size, textScale))])),
 );
 
 /**

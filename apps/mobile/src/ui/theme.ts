@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import { usePreferences } from '~/state/preferences';
 import { systemTextScale } from './system-text-scale';
+import { combinedScale, isCrowded } from './type-scale';
 
 const fixed = {
   gold: '#E2B13C',
@@ -51,17 +52,6 @@ export const radius = { control: 10, section: 14 };
 export const TARGET = 48;
 export const COLUMN_WIDTH = 520;
 
-/** `doubled` is the size at 200% text: as on iOS and Android, type that is already large grows less. */
-export const typeScale = {
-  caption: { fontSize: 13, lineHeight: 20, doubled: 26 },
-  small: { fontSize: 15, lineHeight: 24, doubled: 30 },
-  body: { fontSize: 17, lineHeight: 28, doubled: 34 },
-  heading: { fontSize: 20, lineHeight: 32, doubled: 36 },
-  title: { fontSize: 26, lineHeight: 38, doubled: 40 },
-  figure: { fontSize: 34, lineHeight: 46, doubled: 46 },
-};
-export type TextSize = keyof typeof typeScale;
-
 /** What the customer and the device have decided about how things are drawn. */
 export interface Look {
   colours: Record<Colour, string>;
@@ -77,7 +67,7 @@ function currentLook(): Look {
   return {
     colours: (theme === 'system' ? Appearance.getColorScheme() : theme) === 'dark' ? dark : light,
     direction: language === 'fa' ? 'rtl' : 'ltr',
-    textScale: Math.min(2, textScale * Math.max(1, systemTextScale())),
+    textScale: combinedScale(textScale, systemTextScale()),
     width: Math.min(COLUMN_WIDTH, Dimensions.get('window').width),
   };
 }
@@ -109,10 +99,9 @@ export function useColours(): Look['colours'] {
   return useLook().colours;
 }
 
-/** True when large text leaves room for only a few words on a line, so that ornaments and columns must give way. */
 export function useCrowded(): boolean {
   const { width, textScale } = useLook();
-  return width / textScale <= 260;
+  return isCrowded(width, textScale);
 }
 
 export function useIsDark(): boolean {

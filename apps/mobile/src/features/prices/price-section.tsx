@@ -1,7 +1,7 @@
 import type { Metal } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable, View } from 'react-native';
 import {
   Banner,
@@ -13,12 +13,14 @@ import {
   Money,
   Padded,
   Section,
-  Shares,
   Sparkline,
+  Stack,
   space,
   Text,
   useCrowded,
   useFormat,
+  useLook,
+  WidthTaken,
 } from '~/ui';
 import { useMetalTitles, useQuote } from './use-quote';
 
@@ -28,7 +30,7 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
   const { language } = useFormat();
   const { price, notLive } = useQuote(metal);
   const title = useMetalTitles()[metal];
-  const crowded = useCrowded();
+  const [crowded, { width }, taken] = [useCrowded(), useLook(), use(WidthTaken)];
   if (!price) return null;
   const notices = [...new Set(price.halts.map(({ notice }) => notice[language]))];
   const chart = (
@@ -63,22 +65,28 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
         {crowded ? <Padded style={{ paddingTop: 0 }}>{chart}</Padded> : null}
       </Pressable>
       <Padded style={{ paddingTop: space.m }}>
-        <Shares>
-          {(['buy', 'sell'] as const).map((side) => (
-            <View key={side}>
-              <Hint>{side === 'buy' ? t`Buy, per gram` : t`Sell, per gram`}</Hint>
-              <Money rial={price[side]} testID={`${side}-price-${metal}`} />
-              <View style={{ marginTop: space.s, marginBottom: crowded ? space.s : 0 }}>
+        <WidthTaken value={crowded ? taken : (width + taken + space.s) / 2}>
+          <Stack gap="s" style={!crowded && { flexDirection: 'row' }}>
+            {(['buy', 'sell'] as const).map((side) => (
+              <Stack
+                key={side}
+                gap="s"
+                style={crowded ? { marginBottom: space.s } : { flex: 1, justifyContent: 'space-between' }}
+              >
+                <View>
+                  <Hint>{side === 'buy' ? t`Buy, per gram` : t`Sell, per gram`}</Hint>
+                  <Money rial={price[side]} testID={`${side}-price-${metal}`} />
+                </View>
                 <Button
                   kind={side === 'buy' && leads ? 'main' : 'plain'}
                   label={side === 'buy' ? t`Buy` : t`Sell`}
                   to={`/trade?metal=${metal}&side=${side}`}
                   testID={`${side}-${metal}`}
                 />
-              </View>
-            </View>
-          ))}
-        </Shares>
+              </Stack>
+            ))}
+          </Stack>
+        </WidthTaken>
         {[...notices, ...(notLive ? [notLive] : [])].map((notice) => (
           <Banner key={notice} tone="waiting" testID={`not-live-${metal}`}>
             {notice}
