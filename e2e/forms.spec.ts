@@ -1,5 +1,6 @@
 import { formatDigits } from '@goldsilver/domain/format';
 import { shebaOf } from '@goldsilver/domain/identifiers';
+import { address } from '../apps/server/test/api.ts';
 import { newPhone } from '../apps/server/test/people.ts';
 import { expect, see, tap, test, type } from './support/fixtures.ts';
 
@@ -119,6 +120,19 @@ test('a chat message runs in its own direction', async ({ page, openApp, server 
     await tap(page, 'send');
     await expect(see(page, 'message').getByText(text)).toHaveCSS('direction', direction);
     await expect(see(page, 'chat-text')).toHaveValue('');
+  }
+});
+
+test('an address on a receipt runs in its own direction', async ({ page, openApp, server }) => {
+  const trader = await server.trader({ rial: '10000000', gold: '4' });
+  for (const [city, line, shown, direction] of [
+    ['تهران', 'خیابان نمونه، واحد B', 'تهران، خیابان نمونه، واحد B', 'rtl'],
+    ['Tehran', '12 Sample St.', 'Tehran, 12 Sample St.', 'ltr'],
+  ]) {
+    const to = { ...address, province: city, city, line };
+    const { id } = await trader.post('/deliveries', { metal: 'gold', grams: '1.4', address: to });
+    await openApp(`/deliveries/${id}`, trader);
+    await expect(page.getByText(shown)).toHaveCSS('direction', direction);
   }
 });
 

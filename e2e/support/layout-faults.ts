@@ -5,7 +5,7 @@ export function layoutFaults(): string[] {
   const range = document.createRange();
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
     if (!text.parentElement?.checkVisibility({ opacityProperty: true })) continue;
-    for (const { 0: word, index } of text.textContent?.matchAll(/[^\s\u2066\u2069/-]+/g) ?? []) {
+    for (const { 0: word, index } of text.textContent?.matchAll(/[^\s\u2066-\u2069/-]+/g) ?? []) {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const lines = new Set([...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top));

@@ -9,6 +9,11 @@ export function directionOf(text: string): Look['direction'] | undefined {
   return letter ? (letter[1] ? 'ltr' : 'rtl') : undefined;
 }
 
+/** Keeps what a person wrote in its own order, where it is part of a sentence or lines up with the app's text. */
+export function inOwnOrder(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 /** What a person wrote, which runs its own way whatever the app's language. */
 export function OwnWords(props: ComponentProps<typeof Text> & { children: string }): ReactNode {
   const ofApp = useDirection();

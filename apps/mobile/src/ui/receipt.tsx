@@ -1,3 +1,4 @@
+import { unitNames } from '@goldsilver/domain/format';
 import { trackingNumber } from '@goldsilver/domain/tracking';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import type { Tone } from './figures';
 import { Stamp } from './hallmark';
 import { Icon } from './icon';
 import { Section, Stack } from './layout';
+import { OwnWords } from './own-words';
 import { Row } from './row';
 import { Hint, Text } from './text';
 import { inGroups, useFormat } from './use-format';
@@ -15,12 +17,25 @@ import { inGroups, useFormat } from './use-format';
 /** A label and its text. One whose text is missing is left out. */
 export type Fact = [label: string, text: string | null | undefined | false, testID?: string];
 
+/** A sum has a quiet unit, as it has everywhere else. Any other fact may be what a person wrote. */
+function FactText({ text }: { text: string }): ReactNode {
+  const { language, unit } = useFormat();
+  const ending = ` ${unitNames[unit][language]}`;
+  if (!text.endsWith(ending)) return <OwnWords bold>{text}</OwnWords>;
+  return (
+    <Text bold>
+      {text.slice(0, -ending.length)}
+      <Hint>{ending}</Hint>
+    </Text>
+  );
+}
+
 export function Facts({ facts, title }: { facts: Fact[]; title?: string }): ReactNode {
   if (facts.every(([, text]) => !text)) return null;
   return (
     <Section title={title}>
       {facts.map(([label, text, testID]) =>
-        text ? <Row key={label} label={label} value={text} testID={testID} /> : null,
+        text ? <Row key={label} label={label} value={<FactText text={text} />} testID={testID} /> : null,
       )}
     </Section>
   );

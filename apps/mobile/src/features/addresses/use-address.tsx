@@ -5,12 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '~/api/client';
 import { useGet, useMe, useSave } from '~/api/hooks';
-import { Button, Failure, FormField, Heading, OwnWords, Row, Section } from '~/ui';
+import { Button, directionOf, Failure, FormField, Heading, inOwnOrder, OwnWords, Row, Section } from '~/ui';
 
 type Address = Schemas['Address'];
 
 export function addressText({ province, city, line }: Address): string {
-  return [province, city, line].join('، ');
+  return inOwnOrder([...new Set([province, city]), line].join(directionOf(province) === 'ltr' ? ', ' : '، '));
 }
 
 /** A saved address or a new one. `withAddress` calls back only when the address is whole. */
@@ -30,7 +30,7 @@ export function useAddress(): { control: ReactNode; withAddress(then: (address: 
           {saved.map(({ id, address }) => (
             <Row
               key={id}
-              label={address.recipient}
+              label={inOwnOrder(address.recipient)}
               hint={
                 <OwnWords size="small" colour="muted">
                   {addressText(address)}

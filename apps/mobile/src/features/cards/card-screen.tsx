@@ -4,7 +4,20 @@ import { api } from '~/api/client';
 import { useGet, usePages } from '~/api/hooks';
 import { confirm } from '~/features/confirm/confirmation';
 import { TransactionRow } from '~/features/portfolio/transaction-row';
-import { Banner, Button, Empty, goBack, inGroups, PagedList, Plate, Screen, Text, useFormat, useId } from '~/ui';
+import {
+  Banner,
+  Button,
+  Empty,
+  goBack,
+  inGroups,
+  inOwnOrder,
+  PagedList,
+  Plate,
+  Screen,
+  Text,
+  useFormat,
+  useId,
+} from '~/ui';
 import { spacedCard } from './card-choice';
 import { CardState } from './card-state';
 
@@ -32,7 +45,7 @@ export function CardScreen(): ReactNode {
         </Text>
       </Plate>
       {card.verified ? null : <CardState state={card.state} />}
-      {card.note ? <Banner tone="bad">{card.note}</Banner> : null}
+      {card.note ? <Banner tone="bad">{inOwnOrder(card.note)}</Banner> : null}
     </>
   );
   return (

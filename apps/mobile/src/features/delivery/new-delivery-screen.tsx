@@ -9,7 +9,7 @@ import { HoldNotice } from '~/features/identity/hold-notice';
 import { useMetalAmount } from '~/features/portfolio/metal-amount';
 import { HaltNotice } from '~/features/prices/halt-notice';
 import { useShipmentWords } from '~/features/store/shipment-words';
-import { Badge, Button, Facts, Hint, Row, Screen, Section, useFormat } from '~/ui';
+import { Badge, Button, Facts, Hint, inOwnOrder, Row, Screen, Section, useFormat } from '~/ui';
 
 export function NewDeliveryScreen(): ReactNode {
   const { t } = useLingui();
@@ -25,7 +25,7 @@ export function NewDeliveryScreen(): ReactNode {
       const [grams, name, city, fee] = [
         format.grams(milligrams),
         format.metal(metal),
-        to.city,
+        inOwnOrder(to.city),
         format.money(rules.feeRial),
       ];
       confirm({
@@ -53,6 +53,7 @@ export function NewDeliveryScreen(): ReactNode {
             <Row
               key={row.id}
               label={format.weight(row.grams, row.metal)}
+              hint={format.moment(row.createdAt)}
               value={<Badge label={words[row.state].title} tone={words[row.state].tone} />}
               to={`/deliveries/${row.id}`}
               testID="delivery"

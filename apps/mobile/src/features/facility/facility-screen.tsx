@@ -4,7 +4,7 @@ import { api } from '~/api/client';
 import { POLL_MS, useGet, useOnline } from '~/api/hooks';
 import { CancelButton } from '~/features/confirm/cancel-button';
 import { confirm } from '~/features/confirm/confirmation';
-import { Button, Loaded, Receipt, Screen, Shares, useFormat, useId } from '~/ui';
+import { Button, inOwnOrder, Loaded, Receipt, Screen, Shares, useFormat, useId } from '~/ui';
 import { type Facility, useFacilityWords } from './facility-words';
 import { Schedule } from './schedule';
 
@@ -49,7 +49,11 @@ export function FacilityScreen(): ReactNode {
           <Receipt
             {...row}
             {...words[row.state]}
-            note={row.state === 'requested' ? t`The weight and dates are fixed on approval.` : row.note}
+            note={
+              row.state === 'requested'
+                ? t`The weight and dates are fixed on approval.`
+                : row.note && inOwnOrder(row.note)
+            }
             headline={[t({ message: 'Amount', context: 'money' }), format.money(row.principalRial)]}
             facts={[
               [t`Weight`, format.weight(row.grams, row.metal)],

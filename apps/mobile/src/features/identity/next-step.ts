@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMe } from '~/api/hooks';
 import { useSignedIn } from '~/state/session';
-import type { IconName } from '~/ui';
+import { type IconName, inOwnOrder } from '~/ui';
 
 export interface NextStep {
   name: string;
@@ -58,7 +58,7 @@ export function useNextStep(need: Need): NextStep | undefined {
       name: 'verify',
       icon: 'id',
       title,
-      text: reason ?? t`It takes your national ID card and a selfie.`,
+      text: reason ? inOwnOrder(reason) : t`It takes your national ID card and a selfie.`,
       action: { label: reason ? t`Try again` : t`Start`, to: '/verify' },
     };
   }

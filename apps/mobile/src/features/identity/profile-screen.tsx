@@ -5,7 +5,7 @@ import { api } from '~/api/client';
 import { useGet, useMe, useSave } from '~/api/hooks';
 import { hasBiometrics, keepBiometricSecret } from '~/device/biometrics';
 import { confirm } from '~/features/confirm/confirmation';
-import { Badge, Button, Failure, Loaded, PinField, Row, Screen, Section, Sheet, useFormat } from '~/ui';
+import { Badge, Button, Failure, inOwnOrder, Loaded, PinField, Row, Screen, Section, Sheet, useFormat } from '~/ui';
 import { StepNotice } from './gate';
 import { HoldNotice } from './hold-notice';
 import { useNextStep } from './next-step';
@@ -62,7 +62,7 @@ function Devices(): ReactNode {
         <Row
           key={id}
           icon="device"
-          label={name || t`Device`}
+          label={name ? inOwnOrder(name) : t`Device`}
           hint={moment(seenAt)}
           testID="device"
           value={
@@ -98,7 +98,7 @@ export function ProfileScreen(): ReactNode {
             <Section>
               <Row
                 icon="user"
-                label={me.fullName ?? t`Your account`}
+                label={me.fullName ? inOwnOrder(me.fullName) : t`Your account`}
                 hint={format.code(me.phone)}
                 value={me.kycState === 'verified' && <Badge tone="good" label={t`Verified`} />}
               />

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { POLL_MS, useGet } from '~/api/hooks';
-import { Banner, Button, Empty, Screen, useFormat } from '~/ui';
+import { Banner, Button, Empty, inOwnOrder, Screen, useFormat } from '~/ui';
 import { IdentityForm } from './identity-form';
 
 export function RecoveryScreen(): ReactNode {
@@ -40,7 +40,7 @@ export function RecoveryScreen(): ReactNode {
   }
   return (
     <IdentityForm title={title} purpose={purpose}>
-      {recovery?.note ? <Banner tone="bad">{recovery.note[language]}</Banner> : null}
+      {recovery?.note ? <Banner tone="bad">{inOwnOrder(recovery.note[language])}</Banner> : null}
       <Banner icon="shield">{t`An SMS code alone cannot open your savings, so a person checks your identity. Then your new PIN works, other devices are signed out, and outflows wait for a safety period.`}</Banner>
     </IdentityForm>
   );

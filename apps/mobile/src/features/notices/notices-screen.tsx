@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect } from 'react';
 import { api, queries } from '~/api/client';
 import { usePages } from '~/api/hooks';
-import { Empty, Hint, Icon, PagedList, Row, Screen, Text, useFormat } from '~/ui';
+import { Empty, Hint, Icon, inOwnOrder, PagedList, Row, Screen, Text, useFormat } from '~/ui';
 
 export function NoticesScreen(): ReactNode {
   const { t } = useLingui();
@@ -37,7 +37,7 @@ export function NoticesScreen(): ReactNode {
             testID="notice"
             hint={
               <>
-                <Hint>{body}</Hint>
+                <Hint>{inOwnOrder(body)}</Hint>
                 <Text size="caption" colour="muted">
                   {moment(createdAt)}
                 </Text>

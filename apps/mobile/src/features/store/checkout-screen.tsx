@@ -7,7 +7,7 @@ import { useAddress } from '~/features/addresses/use-address';
 import { confirm } from '~/features/confirm/confirmation';
 import { HoldNotice } from '~/features/identity/hold-notice';
 import { freeGrams, freeRial } from '~/features/portfolio/free-balance';
-import { Banner, Button, Row, Screen, Section, useFormat } from '~/ui';
+import { Banner, Button, inOwnOrder, Row, Screen, Section, useFormat } from '~/ui';
 import { useCart } from './cart';
 import { CartScreen } from './cart-screen';
 import { totalOf, useCartLines } from './use-cart-lines';
@@ -47,7 +47,7 @@ export function CheckoutScreen(): ReactNode {
   const review = (): void =>
     address.withAddress((to) => {
       if (!rules) return;
-      const [cost, city] = [costs[payWith], to.city];
+      const [cost, city] = [costs[payWith], inOwnOrder(to.city)];
       // The same tolerance as a market order. Past it nothing is bought, and the screen shows the new total.
       const most = (shown: bigint): bigint => worstPrice('buy', shown, BigInt(rules.slippagePpm));
       const bound =
