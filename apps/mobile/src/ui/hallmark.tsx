@@ -1,11 +1,12 @@
 import type { Metal } from '@goldsilver/domain/money';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useGet } from '~/api/hooks';
 import { Padded } from './layout';
-import { Text } from './text';
-import { radius, space, useColours } from './theme';
+import { Text, WidthTaken } from './text';
+import { radius, space, useColours, useCrowded, useLook } from './theme';
+import { fontSizeAt } from './type-scale';
 import { useFormat } from './use-format';
 
 /** The chamfered octagon of an assay stamp, around whatever it holds. */
@@ -53,16 +54,21 @@ const guilloche = Array.from({ length: 9 }, (_line, line) =>
   ).join(''),
 ).join('');
 
+const EMS_A_UNIT = 3;
+
 /** The one dark panel of a screen, for the figure that the screen is about. */
 export function Plate({ label, children }: { label: string; children: ReactNode }): ReactNode {
   const { plate, gold } = useColours();
+  const unitWidth = EMS_A_UNIT * fontSizeAt('small', useLook().textScale);
+  // The figure leaves room for its unit, unless large text would then make it too small.
+  const taken = use(WidthTaken) + (useCrowded() ? 0 : unitWidth);
   return (
     <View style={{ backgroundColor: plate, borderRadius: radius.section, overflow: 'hidden' }}>
       <Padded gap="xs" style={{ paddingBottom: 0, paddingTop: space.l }}>
         <Text size="small" colour="onPlateMuted">
           {label}
         </Text>
-        {children}
+        <WidthTaken value={taken}>{children}</WidthTaken>
       </Padded>
       <View aria-hidden>
         <Svg width="100%" height={40} viewBox="0 0 400 40" preserveAspectRatio="none">

@@ -47,7 +47,9 @@ export function Row({ label, hint, value, icon, start, selected, toggle, testID,
             <Text colour={isFact ? 'muted' : 'ink'}>{label}</Text>
             {typeof hint === 'string' ? <Hint>{hint}</Hint> : hint}
           </View>
-          <View style={[{ flexShrink: 1 }, !crowded && { marginStart: 'auto', alignItems: 'flex-end' }]}>
+          <View
+            style={[{ flexShrink: 1 }, !crowded && { marginStart: pressable ? 0 : 'auto', alignItems: 'flex-end' }]}
+          >
             {typeof value === 'string' ? <Text bold>{value}</Text> : value}
           </View>
         </View>

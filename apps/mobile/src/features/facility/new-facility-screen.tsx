@@ -14,6 +14,7 @@ import {
   Banner,
   Button,
   Choices,
+  Empty,
   Hint,
   Loaded,
   Money,
@@ -80,11 +81,20 @@ export function NewFacilityScreen(): ReactNode {
       <Loaded query={eligibility}>
         {({ limitRial, reasons }) =>
           reasons.length > 0 ? (
-            reasons.map((reason) => (
-              <Banner key={reason} testID="reason">
-                {reason}
-              </Banner>
-            ))
+            <>
+              {facilities.length > 0 ? null : (
+                <Empty
+                  icon="calendar"
+                  title={t`Buy now, and pay monthly`}
+                  text={t`You repay exactly what you take, with no guarantor.`}
+                />
+              )}
+              {reasons.map((reason) => (
+                <Banner key={reason} testID="reason">
+                  {reason}
+                </Banner>
+              ))}
+            </>
           ) : (
             <>
               <Plate label={t`Your limit`}>

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { api, queries } from '~/api/client';
 import { useUnlocked } from '~/api/hooks';
 import { usePreferences } from '~/state/preferences';
-import { Icon, TARGET, Text, useFormat } from '~/ui';
+import { Icon, space, TARGET, Text, useFormat } from '~/ui';
 
 export const languageNames: Record<Language, string> = { fa: 'فارسی', en: 'English' };
 
@@ -28,7 +28,8 @@ export function LanguageSwitch(): ReactNode {
       testID="switch-language"
       onPress={() => setLanguage(other)}
       style={({ pressed }) => ({
-        width: TARGET,
+        minWidth: TARGET,
+        paddingHorizontal: space.s,
         minHeight: TARGET,
         alignItems: 'center',
         justifyContent: 'center',

@@ -61,7 +61,7 @@ export function IdentityForm({
         label={t`Birth date`}
         parse={parseDate}
         numeric
-        hint={useDayHint()}
+        hint={useDayHint('1981-08-03')}
       />
       {purpose ? <FormField pin control={control} name="newPin" label={t`New PIN`} parse={parsePin} /> : null}
       <PhotoField

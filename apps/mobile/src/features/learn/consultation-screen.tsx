@@ -57,7 +57,9 @@ export function ConsultationScreen(): ReactNode {
               icon="calendar"
               title={t`No free times at present`}
               text={t`New times are added often. You can also write to support.`}
-            />
+            >
+              <Button kind="plain" label={t`Support`} to="/support" testID="ask-support" />
+            </Empty>
           ) : (
             [...new Set(items.map(dayOf))].map((day) => (
               <Stack key={day} gap="s">

@@ -1,6 +1,7 @@
 import type { Metal } from '@goldsilver/domain/money';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { api } from '~/api/client';
 import { POLL_MS, useGet, useOnline, useSave } from '~/api/hooks';
 import { MetalChoice } from '~/features/prices/metal-choice';
@@ -17,6 +18,7 @@ import {
   Row,
   Screen,
   Section,
+  space,
   useAmount,
   useFormat,
 } from '~/ui';
@@ -64,12 +66,14 @@ export function AlertsScreen(): ReactNode {
                   label={format.money(alert.price)}
                   hint={alert.direction === 'above' ? t`Or above` : t`Or below`}
                   value={
-                    <IconButton
-                      icon="close"
-                      label={t`Remove`}
-                      onPress={() => remove.mutate(alert.id)}
-                      testID="remove-alert"
-                    />
+                    <View style={{ marginHorizontal: -space.s }}>
+                      <IconButton
+                        icon="close"
+                        label={t`Remove`}
+                        onPress={() => remove.mutate(alert.id)}
+                        testID="remove-alert"
+                      />
+                    </View>
                   }
                   testID="alert"
                 />

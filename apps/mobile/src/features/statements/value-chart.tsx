@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useGet } from '~/api/hooks';
-import { Directed, Hint, Padded, Row, Section, Sparkline, useFormat } from '~/ui';
+import { Directed, Hint, Money, Padded, Row, Section, Sparkline, useFormat } from '~/ui';
 
 /** Shown from the account's second day. */
 export function ValueChart(): ReactNode {
@@ -25,12 +25,12 @@ export function ValueChart(): ReactNode {
           ]}
         />
         <Directed direction="ltr" style={{ flexDirection: 'row', justifyContent: 'space-between' }}>
-          <Hint>{format.day(first.day)}</Hint>
-          <Hint>{format.day(last.day)}</Hint>
+          <Hint maxFontSizeMultiplier={1.4}>{format.day(first.day)}</Hint>
+          <Hint maxFontSizeMultiplier={1.4}>{format.day(last.day)}</Hint>
         </Directed>
       </Padded>
-      <Row label={t`Worth (solid line)`} value={format.money(last.valueRial)} />
-      <Row label={t`Put in (dashed)`} value={format.money(last.putInRial)} testID="put-in" />
+      <Row label={t`Worth (solid line)`} value={<Money rial={last.valueRial} />} />
+      <Row label={t`Put in (dashed)`} value={<Money rial={last.putInRial} />} testID="put-in" />
     </Section>
   );
 }

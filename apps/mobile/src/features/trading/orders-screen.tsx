@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { POLL_MS, usePages } from '~/api/hooks';
-import { Badge, Choices, Empty, Hallmark, PagedList, Row, Screen, useFormat } from '~/ui';
+import { Badge, Choices, Empty, Hallmark, Hint, PagedList, Row, Screen, useFormat } from '~/ui';
 import { useOrderWords } from './order-words';
 
 export function OrdersScreen(): ReactNode {
@@ -31,11 +31,18 @@ export function OrdersScreen(): ReactNode {
       >
         {(order) => {
           const { title, status, tone } = wordsFor(order);
+          const ownPrice = order.limitPrice ?? order.stopPrice;
+          const price = ownPrice && format.money(ownPrice);
           return (
             <Row
               start={<Hallmark metal={order.metal} />}
               label={title}
-              hint={format.moment(order.createdAt)}
+              hint={
+                <>
+                  {price ? <Hint>{t`${price} a gram`}</Hint> : null}
+                  <Hint>{format.moment(order.createdAt)}</Hint>
+                </>
+              }
               value={<Badge label={status} tone={tone} />}
               to={`/orders/${order.id}`}
               testID="order"
