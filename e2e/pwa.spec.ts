@@ -122,6 +122,7 @@ test('a new release reaches an installed copy, but never in the middle of a form
   await cp(webBuilds.app, root, { recursive: true });
   const host = Fastify({ forceCloseConnections: true });
   host.register(fastifyStatic, { root, prefix: '/app' });
+  host.get('/elsewhere', () => 'Outside the app');
 
   const turn = (value: string) =>
     page.evaluate((value) => {
@@ -159,13 +160,19 @@ test('a new release reaches an installed copy, but never in the middle of a form
     expect(await page.evaluate('window.release')).toBeUndefined();
 
     await context.setOffline(true);
+    await expect(see(page, 'offline')).toBeVisible();
     await turn('hidden');
     await page.waitForFunction(() => Reflect.get(window, 'release') === 2);
     await expect(see(page, 'step-sign-in')).toBeVisible();
 
     await context.setOffline(false);
     await publish(3);
-    await page.reload();
+    // Closed and opened again. After a mere reload, the browser decides how soon the old worker gives way.
+    await page.goto(`${host.listeningOrigin}/elsewhere`);
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.getRegistration('/app/'))?.waiting))
+      .toBeNull();
+    await page.goto(`${host.listeningOrigin}/app/`);
     await page.waitForFunction(() => Reflect.get(window, 'release') === 3);
   } finally {
     await host.close();
