@@ -1,6 +1,6 @@
 import type { FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
 import type { Services } from '../features/feature.ts';
-import { requireSession } from '../features/identity/index.ts';
+import { createSessionCheck } from '../features/identity/index.ts';
 import { requireRole, roleOfSession } from '../features/operators/index.ts';
 import type { Access, SignedInCustomer } from '../platform/api/routes.ts';
 import { unauthenticated } from '../platform/refusal.ts';
@@ -13,18 +13,23 @@ function readToken({ headers }: FastifyRequest, tokens: Tokens): SignedInCustome
   return session;
 }
 
-/** The check for a route's declared access. It runs before the body is read or validated. */
-export function authenticate(access: Exclude<Access, 'visitor'>, services: Services): onRequestAsyncHookHandler {
-  if (typeof access === 'string') {
+/** Gives the check for a route's declared access, which runs before the body is read or validated. */
+export type Authenticate = (access: Exclude<Access, 'visitor'>) => onRequestAsyncHookHandler;
+
+export function createAuthenticate({ db, tokens }: Services): Authenticate {
+  const checkSession = createSessionCheck(db);
+  return (access) => {
+    if (typeof access === 'string') {
+      return async (request) => {
+        request.customer = readToken(request, tokens.customer);
+        if (access !== 'customer-in-batch')
+          request.session = await checkSession(request.customer.sessionId, { anyDevice: access === 'any-device' });
+      };
+    }
     return async (request) => {
-      request.customer = readToken(request, services.tokens.customer);
-      if (access !== 'customer-in-batch')
-        await requireSession(services.db, request.customer.sessionId, { anyDevice: access === 'any-device' });
+      const session = readToken(request, tokens.operator);
+      request.operator = { ...session, role: await roleOfSession(db, session.sessionId) };
+      requireRole(request.operator.role, access);
     };
-  }
-  return async (request) => {
-    const session = readToken(request, services.tokens.operator);
-    request.operator = { ...session, role: await roleOfSession(services.db, session.sessionId) };
-    requireRole(request.operator.role, access);
   };
 }

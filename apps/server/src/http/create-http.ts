@@ -5,7 +5,7 @@ import type { Api } from '../platform/api/routes.ts';
 import { freeRoom } from '../platform/api/upload-room.ts';
 import type { Log } from '../platform/log.ts';
 import { notFound } from '../platform/refusal.ts';
-import { authenticate } from './authenticate.ts';
+import { type Authenticate, createAuthenticate } from './authenticate.ts';
 import { healthRoutes } from './health.ts';
 import { serveMetrics } from './metrics.ts';
 import { registerOpenApi } from './openapi.ts';
@@ -42,13 +42,13 @@ function freeingRoom(handler: RouteHandlerMethod): RouteHandlerMethod {
   };
 }
 
-function registerFeature(app: FastifyInstance, feature: Feature, services: Services): void {
+function registerFeature(app: FastifyInstance, feature: Feature, services: Services, authenticate: Authenticate): void {
   app.register(async (scope) => {
     scope.addHook('onRoute', (route) => {
       const access = route.config?.access;
       if (!access) throw new Error(`${route.method} ${route.url} does not say who may call it`);
       route.schema = { tags: [feature.name], ...route.schema };
-      if (access !== 'visitor') route.onRequest = authenticate(access, services);
+      if (access !== 'visitor') route.onRequest = authenticate(access);
       if (route.config?.form) route.handler = freeingRoom(route.handler);
     });
     await feature.routes?.(scope as Api, services);
@@ -71,6 +71,7 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
   app.decorateRequest('customer');
+  app.decorateRequest('session');
   app.decorateRequest('operator');
   readJsonBodies(app);
   logRequests(app, services.log);
@@ -82,6 +83,7 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   await registerOpenApi(app);
   if (services.config.metricsToken) await serveMetrics(app, services, services.config.metricsToken);
   healthRoutes(app, services.db);
-  for (const feature of services.features) registerFeature(app, feature, services);
+  const authenticate = createAuthenticate(services);
+  for (const feature of services.features) registerFeature(app, feature, services, authenticate);
   return app;
 }

@@ -35,21 +35,27 @@ export async function openAccounts(db: Db, userId: string): Promise<void> {
 }
 
 /** For showing, from one snapshot. A command gets its balances from the runner, under the lock. */
-export async function readBalances(db: Db, userId: string): Promise<Balances | undefined> {
-  const [gold, silver] = await db
+export async function readManyBalances(db: Db, userIds: readonly string[]): Promise<Map<string, Balances>> {
+  const rows = await db
     .selectFrom('holdings')
     .innerJoin('wallets', 'wallets.user_id', 'holdings.user_id')
     .selectAll('holdings')
     .select(['wallets.balance as rial', 'wallets.locked as locked_rial', 'wallets.debt'])
-    .where('holdings.user_id', '=', userId)
+    .where('holdings.user_id', 'in', userIds)
     .orderBy('metal')
     .execute();
-  if (!gold || !silver) return undefined;
-  return {
-    rial: { balance: gold.rial, locked: gold.locked_rial, debt: gold.debt },
-    gold: toHolding(gold),
-    silver: toHolding(silver),
-  };
+  const balances = new Map<string, Balances>();
+  for (const [userId, [gold, silver]] of Map.groupBy(rows, (row) => row.user_id)) {
+    if (!gold || !silver) continue;
+    const rial = { balance: gold.rial, locked: gold.locked_rial, debt: gold.debt };
+    balances.set(userId, { rial, gold: toHolding(gold), silver: toHolding(silver) });
+  }
+  return balances;
+}
+
+export async function readBalances(db: Db, userId: string): Promise<Balances | undefined> {
+  const [balances] = (await readManyBalances(db, [userId])).values();
+  return balances;
 }
 
 /** Every account's running total, from one snapshot, with credits positive. */

@@ -8,7 +8,15 @@ export {
   line,
 } from './accounts.ts';
 export { outsideLimits } from './amount-limits.ts';
-export { type Balances, type Holding, lockCustomer, openAccounts, readBalances, readTotals } from './balances.ts';
+export {
+  type Balances,
+  type Holding,
+  lockCustomer,
+  openAccounts,
+  readBalances,
+  readManyBalances,
+  readTotals,
+} from './balances.ts';
 export { customerCaller, operatorCaller, systemCaller } from './callers.ts';
 export type { Changes } from './changes.ts';
 export { type BooksRules, checkBooks } from './check-books.ts';

@@ -9,7 +9,7 @@ import { migrations } from './tables.ts';
 export { createAuthorise, standingRefusal } from './authorise.ts';
 export { pinUse, resetPinsUnder } from './key-uses.ts';
 export { hashPin, noWrongPins } from './pin.ts';
-export { newSecret, openSession, requireSession, revokeSessions, trustDevice } from './sessions.ts';
+export { createSessionCheck, newSecret, openSession, revokeSessions, trustDevice } from './sessions.ts';
 export { codesPerAddress, codesPerDay } from './settings.ts';
 export { kycStates, type User } from './tables.ts';
 export {

@@ -4,14 +4,15 @@ import { z } from 'zod';
 import { lockCustomer } from '../../ledger/index.ts';
 import { done, idParams, typed, wire } from '../../platform/api/fields.ts';
 import { type Api, route } from '../../platform/api/routes.ts';
+import { gatherReads } from '../../platform/database/gather-reads.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { notify } from '../../platform/outbox.ts';
 import { notFound } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { hashPin } from './pin.ts';
-import { BIOMETRIC_PURPOSE, newSecret, requireSession, revokeSessions, trustDevice } from './sessions.ts';
+import { BIOMETRIC_PURPOSE, newSecret, revokeSessions, trustDevice } from './sessions.ts';
 import { kycStates } from './tables.ts';
-import { freezeAccount, getUser, updateUser } from './users.ts';
+import { freezeAccount, getUser, readUsers, updateUser } from './users.ts';
 import { withPin } from './with-pin.ts';
 
 const meSchema = z
@@ -37,17 +38,16 @@ const devicesSchema = z.object({
 
 export function profileRoutes(api: Api, services: Services): void {
   const { db, clock, keys } = services;
+  const readUser = gatherReads((ids) => readUsers(db, ids));
   const setSecret = (trx: Db, sessionId: string, biometric_secret: Buffer | null): Promise<unknown> =>
     trx.updateTable('sessions').set({ biometric_secret }).where('id', '=', sessionId).execute();
 
   api.get(
     '/me',
     route('any-device', 'The signed-in customer', { response: { 200: meSchema } }),
-    async ({ customer }) => {
-      const [user, session] = await Promise.all([
-        getUser(db, customer.id),
-        requireSession(db, customer.sessionId, { anyDevice: true }),
-      ]);
+    async ({ customer, session }) => {
+      const user = await readUser(customer.id);
+      if (!user) throw notFound();
       return {
         id: user.id,
         phone: user.phone,
@@ -57,7 +57,7 @@ export function profileRoutes(api: Api, services: Services): void {
         fullName: session.restricted ? null : user.full_name,
         hasPin: user.pin_hash !== null,
         pinRequired: session.restricted,
-        biometrics: session.biometric_secret !== null,
+        biometrics: session.biometrics,
         frozen: user.frozen_at !== null,
         holdUntil: user.hold_until && user.hold_until > clock.now() ? user.hold_until.toISOString() : null,
         termsAccepted: user.terms_accepted_at !== null,
@@ -160,8 +160,7 @@ export function profileRoutes(api: Api, services: Services): void {
   api.get(
     '/me/devices',
     route('customer', 'Known devices', { response: { 200: devicesSchema } }),
-    async ({ customer }) => {
-      const { device_id } = await requireSession(db, customer.sessionId, { anyDevice: false });
+    async ({ customer, session }) => {
       const devices = await db
         .selectFrom('devices')
         .selectAll()
@@ -174,7 +173,7 @@ export function profileRoutes(api: Api, services: Services): void {
           id,
           name,
           seenAt: seen_at.toISOString(),
-          current: id === device_id,
+          current: id === session.device_id,
         })),
         nextCursor: null,
       };

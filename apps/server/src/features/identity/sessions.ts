@@ -1,6 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@goldsilver/domain/calendar';
+import { sql } from 'kysely';
 import type { SignedInCustomer } from '../../platform/api/routes.ts';
+import { gatherReads } from '../../platform/database/gather-reads.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { firstIdAt, newId } from '../../platform/ids.ts';
 import { unauthenticated } from '../../platform/refusal.ts';
@@ -10,6 +12,25 @@ export const BIOMETRIC_PURPOSE = 'biometric secret';
 const IDLE_DAYS = 30;
 /** However much it is used, a session then needs an SMS code again. */
 const LONGEST_DAYS = 180;
+
+interface LiveSession {
+  id: string;
+  device_id: string;
+  restricted: boolean;
+  biometrics: boolean;
+}
+
+interface Admission {
+  /** Lets in a device that has not yet given the PIN. */
+  anyDevice: boolean;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on `customer` and `any-device` routes only. */
+    session: LiveSession;
+  }
+}
 
 export function newSecret(): string {
   return randomBytes(32).toString('base64url');
@@ -78,19 +99,26 @@ export async function refreshSession(db: Db, refreshToken: string, now: Date): P
   return { id: session.user_id, sessionId };
 }
 
-export async function requireSession(
-  db: Db,
-  sessionId: string,
-  options: { anyDevice: boolean },
-): Promise<{ device_id: string; restricted: boolean; biometric_secret: Buffer | null }> {
-  const session = await db
-    .selectFrom('sessions')
-    .select(['device_id', 'restricted', 'biometric_secret'])
-    .where('id', '=', sessionId)
-    .where('revoked_at', 'is', null)
-    .executeTakeFirstOrThrow(unauthenticated);
-  if (session.restricted && !options.anyDevice) throw pinRequired();
+async function readSessions(db: Db, ids: readonly string[]): Promise<Map<string, LiveSession>> {
+  const { rows } = await sql<LiveSession>`select id, device_id, restricted, biometric_secret is not null as biometrics
+    from sessions where id = any(${ids}) and revoked_at is null`.execute(db);
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function admit(session: LiveSession | undefined, { anyDevice }: Admission): LiveSession {
+  if (!session) throw unauthenticated();
+  if (session.restricted && !anyDevice) throw pinRequired();
   return session;
+}
+
+export async function requireSession(db: Db, sessionId: string, admission: Admission): Promise<LiveSession> {
+  return admit((await readSessions(db, [sessionId])).get(sessionId), admission);
+}
+
+/** `requireSession` for requests as they arrive. */
+export function createSessionCheck(db: Db): (sessionId: string, admission: Admission) => Promise<LiveSession> {
+  const readSession = gatherReads((ids) => readSessions(db, ids));
+  return async (sessionId, admission) => admit(await readSession(sessionId), admission);
 }
 
 export async function revokeSessions(

@@ -19,6 +19,11 @@ export function getUser(db: Db, id: string): Promise<User> {
   return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
+export async function readUsers(db: Db, ids: readonly string[]): Promise<Map<string, User>> {
+  const users = await db.selectFrom('users').selectAll().where('id', 'in', ids).execute();
+  return new Map(users.map((user) => [user.id, user]));
+}
+
 export function findUserByPhone(db: Db, phone: string): Promise<User | undefined> {
   return db.selectFrom('users').selectAll().where('phone', '=', phone).executeTakeFirst();
 }

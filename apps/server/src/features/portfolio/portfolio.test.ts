@@ -45,3 +45,19 @@ test("History compares a row's price with today's sell price, and is its owner's
   expect(await trader.get(`/transactions/${items[0].id}`)).toEqual(items[0]);
   expect((await (await server.trader()).send('GET', `/transactions/${items[0].id}`)).status).toBe(404);
 });
+
+test('customers who poll at once each get their own answer, and one who signed out gets none', async () => {
+  const traders = await Promise.all(['1000', '2000', '3000'].map((rial) => server.trader({ rial })));
+  await traders[1].post('/auth/sign-out');
+  const poll = (url: string) => Promise.all(traders.map((trader) => trader.send('GET', url)));
+  expect(await poll('/portfolio')).toMatchObject([
+    { body: { totalRial: '1000' } },
+    { status: 401 },
+    { body: { totalRial: '3000' } },
+  ]);
+  expect(await poll('/me')).toMatchObject([
+    { body: { id: traders[0].id } },
+    { status: 401 },
+    { body: { id: traders[2].id } },
+  ]);
+});

@@ -1,6 +1,6 @@
 import { averageCost, type Metal, metals, sum, toGrams, toPercent, worth } from '@goldsilver/domain/money';
 import { z } from 'zod';
-import { type Holding, readBalances } from '../../ledger/index.ts';
+import { type Balances, type Holding, readManyBalances } from '../../ledger/index.ts';
 import { wire } from '../../platform/api/fields.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { notFound } from '../../platform/refusal.ts';
@@ -30,6 +30,8 @@ export const portfolioSchema = z
   })
   .meta({ id: 'Portfolio' });
 
+type Portfolio = z.infer<typeof portfolioSchema>;
+
 /** Valued at the last `sell`, however old: a stale price blocks trading, not looking. Before any price, at cost. */
 function holdingView(metal: Metal, holding: Holding, market: Market): z.infer<typeof holdingSchema> {
   const price = market[metal];
@@ -51,9 +53,7 @@ function holdingView(metal: Metal, holding: Holding, market: Market): z.infer<ty
   };
 }
 
-export async function readPortfolio(db: Db, userId: string): Promise<z.infer<typeof portfolioSchema>> {
-  const [balances, market] = await Promise.all([readBalances(db, userId), loadMarket(db)]);
-  if (!balances) throw notFound();
+function portfolioView(balances: Balances, market: Market): Portfolio {
   const { balance, locked, debt } = balances.rial;
   const holdings = metals.map((metal) => holdingView(metal, balances[metal], market));
   const totalRial = balance + sum(holdings.map(({ valueRial }) => BigInt(valueRial)));
@@ -64,4 +64,15 @@ export async function readPortfolio(db: Db, userId: string): Promise<z.infer<typ
     wallet: { balanceRial: String(balance), lockedRial: String(locked) },
     holdings,
   };
+}
+
+export async function readPortfolios(db: Db, userIds: readonly string[]): Promise<Map<string, Portfolio>> {
+  const [found, market] = await Promise.all([readManyBalances(db, userIds), loadMarket(db)]);
+  return new Map([...found].map(([userId, balances]) => [userId, portfolioView(balances, market)]));
+}
+
+export async function readPortfolio(db: Db, userId: string): Promise<Portfolio> {
+  const [portfolio] = (await readPortfolios(db, [userId])).values();
+  if (!portfolio) throw notFound();
+  return portfolio;
 }

@@ -4,16 +4,19 @@ import { customerCaller, fromStored, resolveRequest } from '../../ledger/index.t
 import { idParams } from '../../platform/api/fields.ts';
 import { pageOf } from '../../platform/api/page.ts';
 import { type Api, route } from '../../platform/api/routes.ts';
-import { Refusal } from '../../platform/refusal.ts';
+import { gatherReads } from '../../platform/database/gather-reads.ts';
+import { notFound, Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../feature.ts';
 import { getTransaction, historyQuery, listTransactions, transactionSchema } from './read-history.ts';
-import { portfolioSchema, readPortfolio } from './read-portfolio.ts';
+import { portfolioSchema, readPortfolios } from './read-portfolio.ts';
 
 export function routes(api: Api, { db, runner }: Services): void {
+  const readPortfolio = gatherReads((userIds) => readPortfolios(db, userIds));
+
   api.get(
     '/portfolio',
     route('customer', 'The wallet and holdings, with their value and profit', { response: { 200: portfolioSchema } }),
-    ({ customer }) => readPortfolio(db, customer.id),
+    async ({ customer }) => (await readPortfolio(customer.id)) ?? Promise.reject(notFound()),
   );
 
   api.get(

@@ -8,7 +8,7 @@ import { openPostgres } from './open-postgres.ts';
 import type { Db } from './tables.ts';
 
 /** Queries that may wait for a connection. Past it the refusal is immediate, which bounds memory. */
-const MAX_WAITING = 5_000;
+export const MAX_WAITING = 5_000;
 
 export interface Database extends Driver {
   db: Db;
