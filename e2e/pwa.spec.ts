@@ -111,10 +111,9 @@ test('a return shows the price of the moment, and an offline start marks the las
   await restarted.goto(`${server.url}/app/`);
   await expect(see(restarted, 'buy-price-gold')).toHaveText(say.rials(9_000_000));
   await expect(see(restarted, 'not-live-gold')).toContainText(say('Offline', 'آفلاین'));
-  expect(await restarted.evaluate(async () => [...(await document.fonts.ready)].map(({ status }) => status))).toEqual([
-    'loaded',
-    'loaded',
-  ]);
+  await expect
+    .poll(() => restarted.evaluate(() => [...document.fonts].map(({ status }) => status)))
+    .toEqual(['loaded', 'loaded']);
 });
 
 test('a new release reaches an installed copy, but never in the middle of a form', async ({ page, context }) => {
@@ -178,4 +177,24 @@ test('a new release reaches an installed copy, but never in the middle of a form
     await host.close();
     await rm(root, { recursive: true });
   }
+});
+
+test('a release that takes over late waits until the form is left', async ({ page, openApp }) => {
+  await openApp('/');
+  await installed(page);
+  await tap(page, 'step-sign-in');
+  await see(page, 'phone').fill('۰۹۱۲');
+  const reloadsAtOnce = await page.evaluate(() => {
+    let reloads = false;
+    navigation.addEventListener('navigate', () => {
+      reloads = true;
+    });
+    navigator.serviceWorker.dispatchEvent(new Event('controllerchange'));
+    return reloads;
+  });
+  expect(reloadsAtOnce).toBe(false);
+  await expect(see(page, 'phone')).toHaveValue('۰۹۱۲');
+
+  await Promise.all([page.waitForEvent('load'), tap(page, 'back')]);
+  await expect(see(page, 'step-sign-in')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 const HOME = /^\/app\/?$/;
+const LOOK_AGAIN_MS = 100;
 
 function changeOver(registration: ServiceWorkerRegistration | undefined): void {
   registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
@@ -13,9 +14,19 @@ export async function keepOfflineCopy(): Promise<void> {
   // There is none without HTTPS.
   if (__DEV__ || !serviceWorker) return;
 
+  // The browser can take minutes to change over, and another tab can ask for it, so a form may be open by then.
+  let typedOn: string | undefined;
+  document.addEventListener('input', () => {
+    typedOn = location.pathname;
+  });
+  function reloadAfterForm(): void {
+    if (typedOn === location.pathname) setTimeout(reloadAfterForm, LOOK_AGAIN_MS);
+    else location.reload();
+  }
+
   let installed = serviceWorker.controller !== null;
   serviceWorker.addEventListener('controllerchange', () => {
-    if (installed) location.reload();
+    if (installed) reloadAfterForm();
     installed = true;
   });
   changeOver(await serviceWorker.getRegistration());
