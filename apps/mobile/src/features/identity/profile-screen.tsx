@@ -56,13 +56,18 @@ function Devices(): ReactNode {
       needsPin: false,
       send: () => api.delete('/me/devices/{id}', { path: { id } }),
     });
+  const platforms = new Map([
+    ['Web', t`Web browser`],
+    ['Android', t`Android`],
+    ['iPhone', t`iPhone`],
+  ]);
   return devices.length === 0 ? null : (
     <Section title={t`Devices`}>
       {devices.map(({ id, name, seenAt, current }) => (
         <Row
           key={id}
           icon="device"
-          label={name ? inOwnOrder(name) : t`Device`}
+          label={name ? (platforms.get(name) ?? inOwnOrder(name)) : t`Device`}
           hint={moment(seenAt)}
           testID="device"
           value={
