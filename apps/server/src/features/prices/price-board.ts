@@ -49,8 +49,8 @@ async function loadTrend(
   return { price, spark, change24hPercent: before ? toPercent(price.sell - before, before) : null };
 }
 
-/** Every phone asks for this every ten seconds, so it is answered from memory, as ready bytes. */
-async function openPriceBoard(services: Services): Promise<() => Buffer> {
+/** Every phone asks for this every ten seconds, so it is answered from memory, as ready JSON. */
+async function openPriceBoard(services: Services): Promise<() => string> {
   const { db, clock, settings, signals } = services;
   const board = await signals.mirror(PRICES_CHANGED, async () => {
     const market = await loadMarket(db);
@@ -60,11 +60,11 @@ async function openPriceBoard(services: Services): Promise<() => Buffer> {
     );
     return { trends, serviceHalts: halts.filter(({ scope }) => !metals.some((metal) => scope.startsWith(metal))) };
   });
-  let rendered: { from: unknown; at: number; bytes: Buffer } | undefined;
+  let rendered: { from: unknown; at: number; json: string } | undefined;
 
   return () => {
     const [from, now] = [board.get(), clock.now()];
-    if (rendered?.from === from && Math.abs(now.getTime() - rendered.at) < REUSE_MS) return rendered.bytes;
+    if (rendered?.from === from && Math.abs(now.getTime() - rendered.at) < REUSE_MS) return rendered.json;
     const moment = { now, settings };
     const items = from.trends.map(({ price, ...trend }) => ({
       metal: price.metal,
@@ -84,15 +84,15 @@ async function openPriceBoard(services: Services): Promise<() => Buffer> {
       items,
       serviceHalts: from.serviceHalts,
     };
-    rendered = { from, at: now.getTime(), bytes: Buffer.from(JSON.stringify(answer)) };
-    return rendered.bytes;
+    rendered = { from, at: now.getTime(), json: JSON.stringify(answer) };
+    return rendered.json;
   };
 }
 
-const boards = new WeakMap<Services, Promise<() => Buffer>>();
+const boards = new WeakMap<Services, Promise<() => string>>();
 
 /** A server's one board, which is opened when it is first asked for. */
-export function priceBoardOf(services: Services): Promise<() => Buffer> {
+export function priceBoardOf(services: Services): Promise<() => string> {
   let board = boards.get(services);
   if (!board) {
     board = openPriceBoard(services);
@@ -103,5 +103,5 @@ export function priceBoardOf(services: Services): Promise<() => Buffer> {
 }
 
 export async function readPriceBoard(services: Services): Promise<z.infer<typeof boardSchema>> {
-  return JSON.parse((await priceBoardOf(services))().toString());
+  return JSON.parse((await priceBoardOf(services))());
 }

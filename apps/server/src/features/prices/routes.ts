@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { field, wire } from '../../platform/api/fields.ts';
 import { type Api, route } from '../../platform/api/routes.ts';
@@ -17,13 +18,21 @@ const candlesSchema = z.object({
 export function routes(api: Api, services: Services): void {
   const { db, clock, settings, providers } = services;
 
+  // Polls that arrive together are answered together, which costs less than going back and forth for each.
+  let nextBoard: Promise<string> | undefined;
+  async function boardAfterThisTurn(): Promise<string> {
+    await setImmediate();
+    nextBoard = undefined;
+    return (await priceBoardOf(services))();
+  }
+
   api.get(
     '/prices',
     route('visitor', 'The current price of each metal', { response: { 200: boardSchema } }),
-    async (_request, reply) => {
-      const read = await priceBoardOf(services);
+    (_request, reply) => {
       reply.type('application/json; charset=utf-8');
-      return read() as never;
+      nextBoard ??= boardAfterThisTurn();
+      return nextBoard as never;
     },
   );
 
