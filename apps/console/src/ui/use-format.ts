@@ -1,5 +1,12 @@
 import { tehranDay } from '@goldsilver/domain/calendar';
-import { formatDay, formatDecimal, formatTime, type Language, type Text } from '@goldsilver/domain/format';
+import {
+  formatDay,
+  formatDecimal,
+  formatTime,
+  type Language,
+  type Text,
+  withoutTrailingZeros,
+} from '@goldsilver/domain/format';
 import { useSession } from '~/api/client';
 
 interface Format {
@@ -9,11 +16,6 @@ interface Format {
   day(day: string): string;
   moment(instant: string): string;
   text(words: Text): string;
-}
-
-/** "1.000" is easily misread as a thousand. */
-export function withoutTrailingZeros(decimal: string): string {
-  return decimal.includes('.') ? decimal.replace(/\.?0+$/, '') : decimal;
 }
 
 export function useFormat(): Format {

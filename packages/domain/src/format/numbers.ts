@@ -41,9 +41,13 @@ export function formatRial(rial: Rial, language: Language): string {
   return formatMoney(rial, language, 'rial');
 }
 
-/** Without trailing zeros: "1.000 g" is easily misread as a thousand. */
 export function gramsFigure(milligrams: Milligrams, language: Language): string {
-  return formatDecimal(toGrams(milligrams).replace(/\.?0+$/, ''), language);
+  return formatDecimal(withoutTrailingZeros(toGrams(milligrams)), language);
+}
+
+/** "1.000" is easily misread as a thousand. */
+export function withoutTrailingZeros(decimal: string): string {
+  return decimal.includes('.') ? decimal.replace(/\.?0+$/, '') : decimal;
 }
 
 export function formatGrams(milligrams: Milligrams, language: Language): string {

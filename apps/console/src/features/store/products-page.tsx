@@ -1,17 +1,8 @@
+import { withoutTrailingZeros } from '@goldsilver/domain/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { api } from '~/api/client';
-import {
-  Action,
-  fileBody,
-  ImportButton,
-  type Item,
-  List,
-  Page,
-  useCommonFields,
-  useFormat,
-  withoutTrailingZeros,
-} from '~/ui';
+import { Action, fileBody, ImportButton, type Item, List, Page, useCommonFields, useFormat } from '~/ui';
 
 function SaveProduct({ item }: { item?: Item }): ReactNode {
   const { t } = useLingui();
