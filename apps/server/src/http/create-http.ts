@@ -1,8 +1,6 @@
-import multipart from '@fastify/multipart';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, type RouteHandlerMethod } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Feature, Services } from '../features/feature.ts';
 import type { Api } from '../platform/api/routes.ts';
-import { freeRoom } from '../platform/api/upload-room.ts';
 import type { Log } from '../platform/log.ts';
 import { notFound } from '../platform/refusal.ts';
 import { type Authenticate, createAuthenticate } from './authenticate.ts';
@@ -32,16 +30,6 @@ function logRequests(app: FastifyInstance, log: Log): void {
   });
 }
 
-function freeingRoom(handler: RouteHandlerMethod): RouteHandlerMethod {
-  return async function (request, reply) {
-    try {
-      return await handler.call(this, request, reply);
-    } finally {
-      freeRoom(request);
-    }
-  };
-}
-
 function registerFeature(app: FastifyInstance, feature: Feature, services: Services, authenticate: Authenticate): void {
   app.register(async (scope) => {
     scope.addHook('onRoute', (route) => {
@@ -49,7 +37,6 @@ function registerFeature(app: FastifyInstance, feature: Feature, services: Servi
       if (!access) throw new Error(`${route.method} ${route.url} does not say who may call it`);
       route.schema = { tags: [feature.name], ...route.schema };
       if (access !== 'visitor') route.onRequest = authenticate(access);
-      if (route.config?.form) route.handler = freeingRoom(route.handler);
     });
     await feature.routes?.(scope as Api, services);
   });
@@ -79,7 +66,6 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   const origin = services.config.corsOrigin;
   if (origin) await app.register(import('@fastify/cors'), { origin, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
 
-  await app.register(multipart);
   await registerOpenApi(app);
   if (services.config.metricsToken) await serveMetrics(app, services, services.config.metricsToken);
   healthRoutes(app, services.db);

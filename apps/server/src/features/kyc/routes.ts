@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { done, wire } from '../../platform/api/fields.ts';
 import { type Api, route } from '../../platform/api/routes.ts';
-import { readForm } from '../../platform/api/uploads.ts';
+import { readForm, withUploads } from '../../platform/api/uploads.ts';
 import { MAX_PHOTO_MEGABYTES } from '../../platform/files/pictures.ts';
 import type { Services } from '../feature.ts';
 import { operatorRoutes } from './operator-routes.ts';
@@ -10,36 +10,38 @@ import { kycForm, recoveryForm, submitReview } from './submit-review.ts';
 export function routes(api: Api, services: Services): void {
   const { db } = services;
 
-  api.post(
-    '/kyc',
-    route(
-      'customer',
-      'Send details and photos for verification',
-      { response: { 200: z.object({ kycState: z.literal('pending') }) } },
-      { form: kycForm },
-    ),
-    async (request) => {
-      await submitReview(services, request.customer, {
-        ...(await readForm(request, kycForm, MAX_PHOTO_MEGABYTES)),
-        purpose: 'kyc',
-      });
-      return { kycState: 'pending' } as const;
-    },
-  );
+  withUploads(api, (uploads) => {
+    uploads.post(
+      '/kyc',
+      route(
+        'customer',
+        'Send details and photos for verification',
+        { response: { 200: z.object({ kycState: z.literal('pending') }) } },
+        { form: kycForm },
+      ),
+      async (request) => {
+        await submitReview(services, request.customer, {
+          ...(await readForm(request, kycForm, MAX_PHOTO_MEGABYTES)),
+          purpose: 'kyc',
+        });
+        return { kycState: 'pending' } as const;
+      },
+    );
 
-  api.post(
-    '/recovery',
-    route(
-      'any-device',
-      'Ask for an identity review: a forgotten PIN, a new number, or unfreezing',
-      { response: done },
-      { form: recoveryForm },
-    ),
-    async (request) => {
-      await submitReview(services, request.customer, await readForm(request, recoveryForm, MAX_PHOTO_MEGABYTES));
-      return {};
-    },
-  );
+    uploads.post(
+      '/recovery',
+      route(
+        'any-device',
+        'Ask for an identity review: a forgotten PIN, a new number, or unfreezing',
+        { response: done },
+        { form: recoveryForm },
+      ),
+      async (request) => {
+        await submitReview(services, request.customer, await readForm(request, recoveryForm, MAX_PHOTO_MEGABYTES));
+        return {};
+      },
+    );
+  });
 
   api.get(
     '/recovery',

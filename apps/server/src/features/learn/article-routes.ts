@@ -8,7 +8,7 @@ import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { mapPage, pageOf, pageQuery, readPage } from '../../platform/api/page.ts';
 import { type Api, languageOf, route } from '../../platform/api/routes.ts';
-import { fileField, readForm } from '../../platform/api/uploads.ts';
+import { fileField, readForm, withUploads } from '../../platform/api/uploads.ts';
 import { audited } from '../../platform/audited.ts';
 import type { Tables } from '../../platform/database/tables.ts';
 import { newId } from '../../platform/ids.ts';
@@ -134,29 +134,31 @@ export function articleRoutes(api: Api, services: Services): void {
       }),
   );
 
-  api.post(
-    '/operator/articles/:id/video',
-    route(['support'], "Upload an article's MP4", { params: idParams, response: done }, { form: videoForm }),
-    async (request) => {
-      const { id } = await db
-        .selectFrom('articles')
-        .select('id')
-        .where('id', '=', request.params.id)
-        .executeTakeFirstOrThrow(notFound);
-      const { file } = await readForm(request, videoForm, MAX_VIDEO_MEGABYTES);
-      if (!isMp4(file))
-        throw invalidRequest('file', { en: 'The file is not an MP4 video.', fa: 'فایل فرستاده‌شده ویدیوی MP4 نیست.' });
-      const video = `videos/${newId(clock.now())}`;
-      await files.put(video, file);
-      return audited(services, request.operator, 'learn.setVideo', async (trx) => ({
-        subjectId: id,
-        after: await trx
-          .updateTable('articles')
-          .set({ video })
-          .where('id', '=', id)
-          .returning('video')
-          .executeTakeFirst(),
-      }));
-    },
+  withUploads(api, (uploads) =>
+    uploads.post(
+      '/operator/articles/:id/video',
+      route(['support'], "Upload an article's MP4", { params: idParams, response: done }, { form: videoForm }),
+      async (request) => {
+        const { id } = await db
+          .selectFrom('articles')
+          .select('id')
+          .where('id', '=', request.params.id)
+          .executeTakeFirstOrThrow(notFound);
+        const { file } = await readForm(request, videoForm, MAX_VIDEO_MEGABYTES);
+        if (!isMp4(file))
+          throw invalidRequest('file', { en: 'The file is not an MP4 video.', fa: 'فایل فرستاده‌شده ویدیوی MP4 نیست.' });
+        const video = `videos/${newId(clock.now())}`;
+        await files.put(video, file);
+        return audited(services, request.operator, 'learn.setVideo', async (trx) => ({
+          subjectId: id,
+          after: await trx
+            .updateTable('articles')
+            .set({ video })
+            .where('id', '=', id)
+            .returning('video')
+            .executeTakeFirst(),
+        }));
+      },
+    ),
   );
 }

@@ -4,7 +4,7 @@ import { done, idParams } from '../../platform/api/fields.ts';
 import { column } from '../../platform/api/list-columns.ts';
 import { listRoute } from '../../platform/api/list-route.ts';
 import { type Api, route } from '../../platform/api/routes.ts';
-import { fileField, readForm } from '../../platform/api/uploads.ts';
+import { fileField, readForm, withUploads } from '../../platform/api/uploads.ts';
 import { audited } from '../../platform/audited.ts';
 import { MAX_PHOTO_MEGABYTES, reencodePicture } from '../../platform/files/pictures.ts';
 import { notFound } from '../../platform/refusal.ts';
@@ -51,25 +51,27 @@ export function catalogueRoutes(api: Api, services: Services): void {
       })),
   );
 
-  api.post(
-    '/operator/products/:id/picture',
-    route(['fulfilment'], "Set a product's picture", { params: idParams, response: done }, { form: pictureForm }),
-    async (request) => {
-      const { id } = await services.db
-        .selectFrom('products')
-        .select('id')
-        .where('id', '=', request.params.id)
-        .executeTakeFirstOrThrow(notFound);
-      const jpeg = await reencodePicture(
-        (await readForm(request, pictureForm, MAX_PHOTO_MEGABYTES)).file,
-        'file',
-        PICTURE_PIXELS,
-      );
-      return audited(services, request.operator, 'store.setPicture', async (trx) => ({
-        subjectId: id,
-        after: await savePicture(services, trx, id, jpeg),
-      }));
-    },
+  withUploads(api, (uploads) =>
+    uploads.post(
+      '/operator/products/:id/picture',
+      route(['fulfilment'], "Set a product's picture", { params: idParams, response: done }, { form: pictureForm }),
+      async (request) => {
+        const { id } = await services.db
+          .selectFrom('products')
+          .select('id')
+          .where('id', '=', request.params.id)
+          .executeTakeFirstOrThrow(notFound);
+        const jpeg = await reencodePicture(
+          (await readForm(request, pictureForm, MAX_PHOTO_MEGABYTES)).file,
+          'file',
+          PICTURE_PIXELS,
+        );
+        return audited(services, request.operator, 'store.setPicture', async (trx) => ({
+          subjectId: id,
+          after: await savePicture(services, trx, id, jpeg),
+        }));
+      },
+    ),
   );
 
   importCatalogueRoute(api, services);

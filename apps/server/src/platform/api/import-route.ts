@@ -13,7 +13,7 @@ import {
 import { oneAtATime } from '../take-turns.ts';
 import { wire } from './fields.ts';
 import { type Api, languageOf, type Role, route } from './routes.ts';
-import { fileField, readForm } from './uploads.ts';
+import { fileField, readForm, withUploads } from './uploads.ts';
 
 const PREVIEW_ROWS = 100;
 const MAX_PROBLEMS = 5_000;
@@ -70,31 +70,35 @@ export function importRoute<Row extends object>(
     },
   );
 
-  api.post(
-    url,
-    route(
-      roles,
-      summary,
-      { querystring: z.object({ dryRun: z.stringbool().default(false) }), response: { 200: answer } },
-      { form },
+  withUploads(api, (uploads) =>
+    uploads.post(
+      url,
+      route(
+        roles,
+        summary,
+        { querystring: z.object({ dryRun: z.stringbool().default(false) }), response: { 200: answer } },
+        { form },
+      ),
+      async (request) => {
+        const { file } = await readForm(request, form, MAX_IMPORT_MEGABYTES);
+        const { rows, problems } = await inTurn(async () => {
+          const read = await importTable(file, columns);
+          const table = check ? await check(read) : read;
+          if (!request.query.dryRun && table.rows.length > 0) await store(table.rows, request);
+          return table;
+        });
+        return {
+          columns: entries.map(([key, { label, parse }]) => ({ key, label, choices: parse.choices })),
+          rows: JSON.parse(
+            toJson(rows.slice(0, PREVIEW_ROWS).map(({ row: _number, ...values }) => view(values as Row))),
+          ),
+          rowCount: rows.length,
+          problems: problems
+            .slice(0, MAX_PROBLEMS)
+            .map(({ text, ...problem }) => ({ ...problem, detail: text[languageOf(request)] })),
+          problemCount: problems.length,
+        };
+      },
     ),
-    async (request) => {
-      const { file } = await readForm(request, form, MAX_IMPORT_MEGABYTES);
-      const { rows, problems } = await inTurn(async () => {
-        const read = await importTable(file, columns);
-        const table = check ? await check(read) : read;
-        if (!request.query.dryRun && table.rows.length > 0) await store(table.rows, request);
-        return table;
-      });
-      return {
-        columns: entries.map(([key, { label, parse }]) => ({ key, label, choices: parse.choices })),
-        rows: JSON.parse(toJson(rows.slice(0, PREVIEW_ROWS).map(({ row: _number, ...values }) => view(values as Row)))),
-        rowCount: rows.length,
-        problems: problems
-          .slice(0, MAX_PROBLEMS)
-          .map(({ text, ...problem }) => ({ ...problem, detail: text[languageOf(request)] })),
-        problemCount: problems.length,
-      };
-    },
   );
 }

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { unavailable } from '../refusal.ts';
 
 /** What one process keeps of the uploads that it has not finished with, and what one account may have of that. */
@@ -25,6 +25,12 @@ export function roomFor(request: FastifyRequest): (chunk: Buffer) => Buffer {
 }
 
 /** When the handler ends, not the connection: work goes on after a sender hangs up. */
-export function freeRoom(request: FastifyRequest): void {
-  held.delete(request);
+export function freeingRoom(handler: RouteHandlerMethod): RouteHandlerMethod {
+  return async function (request, reply) {
+    try {
+      return await handler.call(this, request, reply);
+    } finally {
+      held.delete(request);
+    }
+  };
 }

@@ -1,9 +1,11 @@
+import multipart from '@fastify/multipart';
 import { formatDigits } from '@goldsilver/domain/format';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refusal, tooLarge } from '../refusal.ts';
 import { saying } from './fields.ts';
-import { roomFor } from './upload-room.ts';
+import type { Api } from './routes.ts';
+import { freeingRoom, roomFor } from './upload-room.ts';
 import { parseOrRefuse } from './validate.ts';
 
 export const MEGABYTE = 1_024 * 1_024;
@@ -12,6 +14,17 @@ const MAX_FILES = 2;
 export const fileField = z
   .custom<Buffer>(Buffer.isBuffer, saying({ en: 'A file is missing.', fa: 'فایل فرستاده نشده است.' }))
   .meta({ type: 'string', format: 'binary' });
+
+/** Only the routes declared here take files. The plugin adds hooks to every request in its scope, which others are spared. */
+export function withUploads(api: Api, declare: (uploads: Api) => void): void {
+  api.register(async (scope) => {
+    await scope.register(multipart);
+    scope.addHook('onRoute', (route) => {
+      route.handler = freeingRoom(route.handler);
+    });
+    declare(scope as Api);
+  });
+}
 
 function fileTooLarge(field: string, maxMegabytes: number): Refusal {
   const text = {
