@@ -39,7 +39,7 @@ export function routes(api: Api, services: Services): void {
     source: async (
       q,
     ) => sql`select id, id as "customerId", full_name as "fullName", phone, national_id as "nationalId", kyc_state as "kycState", created_at as "createdAt"
-      from users where ${q ? await matchingCustomers(db, q) : true}`,
+      from ${q ? await matchingCustomers(db, q) : sql`users`}`,
   });
 
   api.get(

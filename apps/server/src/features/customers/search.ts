@@ -37,19 +37,24 @@ function numberOrName(digits: string, typed: string): RawBuilder<unknown> {
   return sql`array_to_tsvector(name_keys) @@ ${prefixes.join(' | ') || "'-'"}::tsquery`;
 }
 
+function customersWhere(condition: RawBuilder<unknown>, id: RawBuilder<unknown> = sql`id`): RawBuilder<unknown> {
+  return sql`(select ${id} as id, full_name, phone, national_id, kyc_state, created_at from users where ${condition}) users`;
+}
+
 /**
- * A condition on `users` for those whom `typed` names: by mobile number or its start, national ID, tracking number or
+ * A table of the customers whom `typed` names: by mobile number or its start, national ID, tracking number or
  * name. An index collects every match before the first is shown, so a common search reads from the newest customer
  * until its page is full. PostgreSQL cannot estimate a name's start well enough to choose, so a sample does.
  */
 export async function matchingCustomers(db: Db, typed: string): Promise<RawBuilder<unknown>> {
   const digits = compact(typed).replace(/^(\+|w)/i, '');
   const instant = trackedInstant(digits);
-  if (instant) return sql`id = any(array(${ownersOfTrackingNumber(digits, instant)}))`;
+  if (instant) return customersWhere(sql`id = any(array(${ownersOfTrackingNumber(digits, instant)}))`);
   const matches = numberOrName(digits, typed);
   const { rows } = await sql`select from (select * from users order by id desc limit ${COMMON.among}) newest
     where ${matches} limit ${COMMON.matches}`.execute(db);
+  // `case` hides the search's indexes from the planner, and `coalesce` the one that is in order of joining.
   return rows.length === COMMON.matches
-    ? sql`case when ${matches} then true end`
-    : sql`id = any(array(select id from users where ${matches}))`;
+    ? customersWhere(sql`case when ${matches} then true end`)
+    : customersWhere(matches, sql`coalesce(id)`);
 }

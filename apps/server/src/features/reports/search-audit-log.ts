@@ -31,7 +31,7 @@ export async function matchingEvents(services: Services, typed: string): Promise
   const names = ({ en, fa }: Text): boolean => says(en) || says(fa);
   const [staff, customers] = await Promise.all([
     db.selectFrom('operators').select(['id', 'name', 'username']).execute(),
-    sql<{ id: string }>`select id from users where ${await matchingCustomers(db, typed)}
+    sql<{ id: string }>`select id from ${await matchingCustomers(db, typed)}
       order by id desc limit ${MOST_CUSTOMERS}`.execute(db),
   ]);
   const actions = [typed, ...Object.entries(actionNames).flatMap(([action, name]) => (names(name) ? [action] : []))];
