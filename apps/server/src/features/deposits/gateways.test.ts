@@ -157,9 +157,10 @@ test("SEP's receipt funds one deposit only", async () => {
 describe("SEP's receipt", () => {
   beforeEach(() => switchOn('sep'));
 
-  async function whileSilent(...callbacks) {
+  async function whileSilent(first, ...atOnce) {
     mocks.sep.silent = true;
-    for (const callback of callbacks) await callBack('sep', ...callback);
+    await callBack('sep', ...first);
+    await Promise.all(atOnce.map((callback) => callBack('sep', ...callback)));
     mocks.sep.silent = false;
   }
 

@@ -27,8 +27,12 @@ export async function receiptsToVerify(
   gateway: GatewayName,
   named?: string,
 ): Promise<string[]> {
-  if (named && (await listReceipts(db, depositId)).length < MOST_UNANSWERED)
-    await claimReceipt(db, depositId, gateway, named);
+  if (named)
+    await db.transaction().execute(async (trx) => {
+      await trx.selectFrom('deposits').select('id').where('id', '=', depositId).forNoKeyUpdate().execute();
+      if ((await listReceipts(trx, depositId)).length < MOST_UNANSWERED)
+        await claimReceipt(trx, depositId, gateway, named);
+    });
   return listReceipts(db, depositId);
 }
 
