@@ -11,12 +11,12 @@ import { getTransaction, historyQuery, listTransactions, transactionSchema } fro
 import { portfolioSchema, readPortfolios } from './read-portfolio.ts';
 
 export function routes(api: Api, { db, runner }: Services): void {
-  const readPortfolio = gatherReads((userIds) => readPortfolios(db, userIds));
+  const portfolioOf = gatherReads((userIds) => readPortfolios(db, userIds));
 
   api.get(
     '/portfolio',
     route('customer', 'The wallet and holdings, with their value and profit', { response: { 200: portfolioSchema } }),
-    async ({ customer }) => (await readPortfolio(customer.id)) ?? Promise.reject(notFound()),
+    async ({ customer }) => (await portfolioOf(customer.id)) ?? Promise.reject(notFound()),
   );
 
   api.get(
