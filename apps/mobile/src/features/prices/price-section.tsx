@@ -34,12 +34,15 @@ export function PriceSection({ metal, leads }: { metal: Metal; leads: boolean })
   if (!price) return null;
   const notices = [...new Set(price.halts.map(({ notice }) => notice[language]))];
   const chart = (
-    <Sparkline
-      height={48}
-      label={t`Price chart`}
-      lines={[{ values: price.spark, colour: `${metal}Text` }]}
-      testID={`spark-${metal}`}
-    />
+    <View>
+      <Sparkline
+        height={48}
+        label={t`Price chart`}
+        lines={[{ values: price.spark, colour: `${metal}Text` }]}
+        testID={`spark-${metal}`}
+      />
+      {price.sparkRange === '1M' ? <Hint style={{ textAlign: 'center' }}>{t`Past 30 days`}</Hint> : null}
+    </View>
   );
   return (
     <Section testID={`price-${metal}`}>

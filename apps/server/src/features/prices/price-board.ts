@@ -28,25 +28,26 @@ export const boardSchema = z
         marketClosed: z.boolean().meta({ description: "The dealer's own quote, while the source market is shut" }),
         halts: z.array(z.object({ side: z.enum(sides), notice: wire.text })),
         spark: z.array(wire.price).meta({ description: 'Recent sell prices, for a mini chart' }),
+        sparkRange: z.enum(['1D', '1M']).meta({ description: 'A month when the day has too few prices to draw' }),
       }),
     ),
     serviceHalts: z.array(z.object({ scope: z.enum(haltScopes), notice: wire.text })),
   })
   .meta({ id: 'Prices' });
 
-async function loadTrend(
-  { db, clock }: Services,
-  price: MarketPrice,
-): Promise<{ price: MarketPrice; change24hPercent: string | null; spark: number[] }> {
+type Trend = Pick<z.infer<typeof boardSchema>['items'][number], 'change24hPercent' | 'spark' | 'sparkRange'>;
+
+async function loadTrend({ db, clock }: Services, price: MarketPrice): Promise<Trend & { price: MarketPrice }> {
   const now = clock.now();
   const before = await sellPriceAt(db, price.metal, new Date(now.getTime() - DAY_MS));
   const day = await readCandles(db, price.metal, ranges['1D'], now);
-  const candles = day.length < SPARK_POINTS ? await readCandles(db, price.metal, ranges['1M'], now) : day;
+  const sparkRange = day.length < SPARK_POINTS ? '1M' : '1D';
+  const candles = sparkRange === '1D' ? day : await readCandles(db, price.metal, ranges[sparkRange], now);
   const step = Math.ceil(candles.length / SPARK_POINTS);
   const spark = candles
     .filter((_candle, index) => (candles.length - 1 - index) % step === 0)
     .map(({ close }) => Number(close));
-  return { price, spark, change24hPercent: before ? toPercent(price.sell - before, before) : null };
+  return { price, spark, sparkRange, change24hPercent: before ? toPercent(price.sell - before, before) : null };
 }
 
 /** Every phone asks for this every ten seconds, so it is answered from memory, as ready JSON. */

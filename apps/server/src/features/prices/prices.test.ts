@@ -27,6 +27,18 @@ test('the 24 h change is on the sell price', async () => {
   expect((await gold()).change24hPercent).toBe('10.00');
 });
 
+test('the mini chart says when it shows a month, for want of prices in the last day', async () => {
+  const { buy, sell } = await gold();
+  await server.passSeconds(2 * 24 * 3_600);
+  const seen = [];
+  for (let tick = 0; tick < 24; tick++) {
+    await server.passSeconds(300);
+    await server.price(buy, sell);
+    seen.push((await gold()).sparkRange);
+  }
+  expect([seen[0], seen.at(-1), (await gold()).spark]).toEqual(['1M', '1D', Array(24).fill(sell)]);
+});
+
 test.each([
   ['crossed', { buy: 8_900_000, sell: 8_960_000 }],
   ['zero', { buy: 9_000_000, sell: 0 }],
