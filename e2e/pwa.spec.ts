@@ -108,6 +108,8 @@ test('a return shows the price of the moment, and an offline start marks the las
   await expect(page.getByRole('heading')).toHaveText([say('Gold & Silver', 'طلا و نقره')]);
 
   const restarted = await context.newPage();
+  // Chromium 150's emulation fails a new page's requests, but tells the page that it is online.
+  await restarted.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await restarted.goto(`${server.url}/app/`);
   await expect(see(restarted, 'buy-price-gold')).toHaveText(say.rials(9_000_000));
   await expect(see(restarted, 'not-live-gold')).toContainText(say('Offline', 'آفلاین'));
