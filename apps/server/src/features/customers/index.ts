@@ -1,5 +1,6 @@
 import type { Feature } from '../feature.ts';
 import { balanceAdjustment } from './adjust-balance.ts';
+import { closeCohorts } from './cohorts.ts';
 import { routes } from './routes.ts';
 import { migrations } from './tables.ts';
 
@@ -10,4 +11,5 @@ export const customers: Feature = {
   routes,
   approvals: [balanceAdjustment],
   migrations,
+  jobs: [{ name: 'customers.closeCohorts', everySeconds: 3_600, run: ({ db }) => closeCohorts(db) }],
 };

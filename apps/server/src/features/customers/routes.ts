@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { operatorCaller } from '../../ledger/index.ts';
 import { done, field, idParams, reasonBody } from '../../platform/api/fields.ts';
@@ -13,7 +13,12 @@ import { approvalSchema, propose } from '../operators/index.ts';
 import { activityRoutes } from './activity-routes.ts';
 import { adjustmentRequest, balanceAdjustment } from './adjust-balance.ts';
 import { customerSchema, readCustomer } from './read-customer.ts';
-import { matchingCustomers } from './search.ts';
+import { customersWhere, matchingCustomers } from './search.ts';
+
+function listed(customers: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`select id, cohort, id as "customerId", full_name as "fullName", phone, national_id as "nationalId",
+    kyc_state as "kycState", created_at as "createdAt" from ${customers}`;
+}
 
 export function routes(api: Api, services: Services): void {
   const { db } = services;
@@ -36,10 +41,13 @@ export function routes(api: Api, services: Services): void {
       customerId: column.hidden,
     },
     searched: true,
-    source: async (
-      q,
-    ) => sql`select id, id as "customerId", full_name as "fullName", phone, national_id as "nationalId", kyc_state as "kycState", created_at as "createdAt"
-      from ${q ? await matchingCustomers(db, q) : sql`users`}`,
+    partKey: 'cohort',
+    async source(q, filter) {
+      const everyone = listed(customersWhere(sql`true`));
+      return q
+        ? listed(await matchingCustomers(db, q, sql`(select id from (${everyone}) list where ${filter}) kept`))
+        : everyone;
+    },
   });
 
   api.get(

@@ -4,9 +4,11 @@ import { compact, searchKey } from '@goldsilver/domain/typing';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../platform/database/tables.ts';
 import { firstIdAt } from '../../platform/ids.ts';
+import { COHORT_SIZE, type Match, readByCohort } from './cohorts.ts';
 
-/** A search is common when this many of the newest customers match it. */
-const COMMON = { matches: 20, among: 4_000 };
+const COLUMNS = sql`id, full_name, phone, national_id, kyc_state, created_at`;
+/** When a list's filters leave no more than this, it is quicker to look at each than to seek the matches. */
+const FEW_CUSTOMERS = 2 * COHORT_SIZE;
 const MOST_WORDS = 4;
 const TRACKED_TABLES = ['transactions', 'orders', 'facilities'];
 
@@ -23,38 +25,52 @@ function ownersOfTrackingNumber(digits: string, instant: Date): RawBuilder<unkno
   );
 }
 
-function numberOrName(digits: string, typed: string): RawBuilder<unknown> {
-  if (/^\d+$/.test(digits)) {
-    const local = compact(typed).replace(/^(\+|00)98(?=9)/, '0');
-    const phone = parsePhone(local);
-    const start = phone.ok ? phone.value : local.replace(/^9/, '09');
-    return sql`(phone >= ${start} and phone < ${`${start}:`} or national_id = ${digits.padStart(10, '0')})`;
-  }
-  // Starting from each word in turn finds a name that was typed with the family name first.
-  const words = typed.split(/[\s,،]+/).filter(Boolean);
-  const orders = words.slice(0, MOST_WORDS).map((_word, first) => [...words.slice(first), ...words.slice(0, first)]);
-  const prefixes = orders.map((order) => `'${searchKey(order.join('')).replace(/['\\]/g, '$&$&') || '-'}':*`);
-  return sql`array_to_tsvector(name_keys) @@ ${prefixes.join(' | ') || "'-'"}::tsquery`;
+function numberMatch(digits: string, typed: string): Match {
+  const local = compact(typed).replace(/^(\+|00)98(?=9)/, '0');
+  const phone = parsePhone(local);
+  const start = phone.ok ? phone.value : local.replace(/^9/, '09');
+  const anyone = sql`(phone >= ${start} and phone < ${`${start}:`} or national_id = ${digits.padStart(10, '0')})`;
+  return { anyone, inCohort: sql`cohort = cohorts.number and ${anyone}` };
 }
 
-function customersWhere(condition: RawBuilder<unknown>, id: RawBuilder<unknown> = sql`id`): RawBuilder<unknown> {
-  return sql`(select ${id} as id, full_name, phone, national_id, kyc_state, created_at from users where ${condition}) users`;
+function nameMatch(typed: string): Match {
+  // Starting from each word in turn finds a name that was typed with the family name first.
+  const words = typed.trim().split(/[\s,،]+/);
+  const orders = words.slice(0, MOST_WORDS).map((_word, first) => [...words.slice(first), ...words.slice(0, first)]);
+  const starts = orders.map((order) => searchKey(order.join('')).replace(/['\\]/g, '$&$&') || '-');
+  const anyStart = (lead: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql.join(
+      starts.map((start) => sql`format('''%s%s'':*', ${lead}, ${start}::text)::tsquery`),
+      sql` || `,
+    );
+  return {
+    // As a subquery it is parsed once, and not for each row.
+    anyone: sql`array_to_tsvector(name_keys) @@ (select ${anyStart(sql`''`)})`,
+    inCohort: sql`cohort_keys(cohort, name_keys) @@ (${anyStart(sql`cohorts.number || ' '`)})`,
+  };
+}
+
+/** A table like that of `matchingCustomers`, read as one cohort. */
+export function customersWhere(condition: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(select 0 as cohort, ${COLUMNS} from users where ${condition}) users`;
 }
 
 /**
- * A table of the customers whom `typed` names: by mobile number or its start, national ID, tracking number or
- * name. An index collects every match before the first is shown, so a common search reads from the newest customer
- * until its page is full. PostgreSQL cannot estimate a name's start well enough to choose, so a sample does.
+ * A table of the customers whom `typed` names: by mobile number or its start, national ID, tracking number or name.
+ * Order it by `cohort` and then `id`. The caller keeps only those in the table of ids `among`, so others may be left out.
  */
-export async function matchingCustomers(db: Db, typed: string): Promise<RawBuilder<unknown>> {
+export async function matchingCustomers(
+  db: Db,
+  typed: string,
+  among: RawBuilder<unknown> = sql`users`,
+): Promise<RawBuilder<unknown>> {
   const digits = compact(typed).replace(/^(\+|w)/i, '');
   const instant = trackedInstant(digits);
   if (instant) return customersWhere(sql`id = any(array(${ownersOfTrackingNumber(digits, instant)}))`);
-  const matches = numberOrName(digits, typed);
-  const { rows } = await sql`select from (select * from users order by id desc limit ${COMMON.among}) newest
-    where ${matches} limit ${COMMON.matches}`.execute(db);
-  // `case` hides the search's indexes from the planner, and `coalesce` the one that is in order of joining.
-  return rows.length === COMMON.matches
-    ? customersWhere(sql`case when ${matches} then true end`)
-    : customersWhere(matches, sql`coalesce(id)`);
+  const match = /^\d+$/.test(digits) ? numberMatch(digits, typed) : nameMatch(typed);
+  const many = await sql`select from ${among} order by id desc offset ${FEW_CUSTOMERS} limit 1`.execute(db);
+  // `case` hides the search's indexes from the planner, which leaves those of the caller's filters.
+  return many.rows.length > 0
+    ? readByCohort(COLUMNS, match, among)
+    : customersWhere(sql`case when ${match.anyone} then true end`);
 }

@@ -18,6 +18,8 @@ declare module '../../platform/database/tables.ts' {
       full_name: string | null;
       /** What the console's search matches; see `nameKeys`. */
       name_keys: string[] | null;
+      /** The search reads customers by it; see `closeCohorts`. */
+      cohort: Generated<number>;
       birth_date: Day | null;
       kyc_state: Generated<KycState>;
       kyc_note: Text | null;

@@ -32,7 +32,7 @@ export async function matchingEvents(services: Services, typed: string): Promise
   const [staff, customers] = await Promise.all([
     db.selectFrom('operators').select(['id', 'name', 'username']).execute(),
     sql<{ id: string }>`select id from ${await matchingCustomers(db, typed)}
-      order by id desc limit ${MOST_CUSTOMERS}`.execute(db),
+      order by cohort desc, id desc limit ${MOST_CUSTOMERS}`.execute(db),
   ]);
   const actions = [typed, ...Object.entries(actionNames).flatMap(([action, name]) => (names(name) ? [action] : []))];
   const operators = staff.filter(({ name, username }) => says(name) || searchKey(username) === key).map(({ id }) => id);

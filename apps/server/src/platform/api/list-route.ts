@@ -40,17 +40,19 @@ export interface OperatorList {
   summary: string;
   /** Choice and hidden columns can be filtered on by their key. */
   columns: Record<string, Column>;
-  /** A select with an `id` and a value for each column. `search` is the `q` parameter. */
-  source(search: string | undefined): Expression<unknown> | Promise<Expression<unknown>>;
+  /** A select with an `id` and a value for each column. `search` is the `q` parameter, and `filter` is applied afterwards. */
+  source(search: string | undefined, filter: RawBuilder<unknown>): Expression<unknown> | Promise<Expression<unknown>>;
   /** Whether `source` has a use for `search`. Only such a list offers `q`. */
   searched?: boolean;
   /** False when ids are not made from the time, so that `from` and `to` mean nothing. */
   dated?: boolean;
   /** Rows that share an id are ordered and paged by this whole-number column too. */
   subKey?: string;
+  /** A column that never falls as ids rise. Rows are ordered by it first, so that `source` can be read a part at a time. */
+  partKey?: string;
 }
 
-function conditions(list: OperatorList, filters: Filters, cursor: string | undefined): RawBuilder<unknown>[] {
+function filterOf(list: OperatorList, filters: Filters, cursor: string | undefined): RawBuilder<unknown> {
   const found = Object.keys(list.columns).flatMap((key) =>
     filters[key] === undefined
       ? []
@@ -60,12 +62,12 @@ function conditions(list: OperatorList, filters: Filters, cursor: string | undef
   if (filters.to) found.push(sql`id < ${firstIdAt(startOfDay(addDays(filters.to, 1)))}`);
   const [id, sub] = cursor?.split(' ') ?? [];
   if (id) found.push(list.subKey ? sql`(id, ${sql.ref(list.subKey)}) < (${id}, ${sub ?? 0})` : sql`id < ${id}`);
-  return [sql`true`, ...found];
+  return sql.join([sql`true`, ...found], sql` and `);
 }
 
 /** An operator's list, newest first: a page of JSON with its columns, or with `?format=` every row as a file. */
 export function listRoute(api: Api, { db, clock }: Platform, list: OperatorList): void {
-  const { dated = true, subKey } = list;
+  const { dated = true, partKey, subKey } = list;
   const columns = Object.entries(list.columns);
   const shown = columns.filter(([, { kind }]) => kind !== 'hidden');
   const filterable = columns.flatMap(([key, { kind, choices }]): [string, z.ZodType][] =>
@@ -89,9 +91,10 @@ export function listRoute(api: Api, { db, clock }: Platform, list: OperatorList)
     limit: number,
     language: Language,
   ): Promise<Page<Item>> {
-    const order = [...(filters[OWNER] ? [OWNER] : []), 'id', ...(subKey ? [subKey] : [])];
-    const { rows } = await sql<Record<string, unknown>>`select * from (${await list.source(filters.q)}) list
-      where ${sql.join(conditions(list, filters, cursor), sql` and `)}
+    const order = [filters[OWNER] && OWNER, partKey, 'id', subKey].flatMap((key) => key || []);
+    const filter = filterOf(list, filters, cursor);
+    const { rows } = await sql<Record<string, unknown>>`select * from (${await list.source(filters.q, filter)}) list
+      where ${filter}
       order by ${sql.join(order.map((key) => sql`${sql.ref(key)} desc`))} limit ${limit + 1}`.execute(db);
     const last = rows.length > limit ? rows[limit - 1] : undefined;
     const items = rows.slice(0, limit).map((row) => ({
