@@ -24,11 +24,13 @@ test('a customer is found however the number or name is typed, and exports keep 
     'علی رضا',
     'كريم',
     'کریمی، علیرضا',
+    '، ر ضا کریمی علی',
     `+98${phone.slice(1, 9)}`,
     `0098 ${phone.slice(1, 9)}`,
   ])
     expect([q, await find(q)]).toEqual([q, [customer.user.id]]);
   expect(await find("' or 1=1 \\")).toEqual([]);
+  expect(await find('،')).toEqual([]);
 
   const file = async (format) => (await operator.send('GET', `/operator/customers?q=${phone}&format=${format}`)).bytes;
   expect((await readSheet(await file('xlsx')))[1].slice(0, 3)).toEqual(['علی‌رضا کریمی', phone, '0010001239']);

@@ -35,7 +35,7 @@ function numberMatch(digits: string, typed: string): Match {
 
 function nameMatch(typed: string): Match {
   // Starting from each word in turn finds a name that was typed with the family name first.
-  const words = typed.trim().split(/[\s,،]+/);
+  const words = typed.match(/[^\s,،]+/g) ?? [''];
   const orders = words.slice(0, MOST_WORDS).map((_word, first) => [...words.slice(first), ...words.slice(0, first)]);
   const starts = orders.map((order) => searchKey(order.join('')).replace(/['\\]/g, '$&$&') || '-');
   const anyStart = (lead: RawBuilder<unknown>): RawBuilder<unknown> =>
